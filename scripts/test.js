@@ -4,6 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { ensureChromium } from './lib/chromium.js';
 import { ensureInstalled } from './lib/install.js';
+import { startPostgres } from './lib/postgres.js';
 import { main, npm, ROOT, run, step } from './lib/run.js';
 import { ensureBuilt, EXPO_ENV } from './lib/webBuilds.js';
 
@@ -27,9 +28,20 @@ const SUITES = {
     const concurrency = Math.ceil(WORKERS / 2);
     await nodeTests('e2e', { concurrency, env: { CHROMIUM_PATH: await ensureChromium() } });
   },
-  // Installs the packed product from the registry's libraries, which takes minutes, so it runs only when named.
+  async postgres() {
+    const postgres = await startPostgres();
+    await nodeTests('server/test', { env: { TEST_DATABASE_URL: postgres.url } }).finally(postgres.stop);
+  },
+  async bundles() {
+    const output = path.join(ROOT, 'node_modules', '.cache', 'phone-bundles');
+    // The Hermes compiler has no build for Linux on Arm.
+    const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+    const command = ['expo', 'export', '--platform', 'ios', '--platform', 'android', '--output-dir', output];
+    await npm(['exec', '--no', '--', ...command, ...bytecode], { cwd: path.join(ROOT, 'mobile'), env: EXPO_ENV });
+  },
   install: () => nodeTests('scripts/test', { concurrency: 1 }),
 };
+// The others need PostgreSQL, or take minutes, and run when named.
 const USUAL = ['rules', 'server', 'faults', 'app', 'browser'];
 
 main(async () => {
