@@ -18,6 +18,9 @@ export function planeAt(origin) {
 /** Metres between two points of a plane. */
 export const gapBetween = (a, b) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 
+/** Metres a second between two timed points of a plane. */
+export const speedBetween = (a, b) => (gapBetween(a, b) * 1000) / (b.time - a.time);
+
 /** Metres between two positions on the globe. */
 export function metresBetween(a, b) {
   const east = wrapLongitude(a.lng - b.lng) * metresPerDegreeEast((a.lat + b.lat) / 2);

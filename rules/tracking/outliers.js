@@ -1,5 +1,6 @@
 import { metresBetween } from './geo.js';
 import { SILENCE_MS } from './pings.js';
+import { splitWhere } from './runs.js';
 
 /** Faster than any patrol car: the two pings cannot both be true. */
 const IMPOSSIBLE_MPS = 55;
@@ -16,16 +17,6 @@ const speedOf = (a, b) => (a && b ? (metresApart(a, b) * 1000) / (b.time - a.tim
 export function isImpossibleStep(a, b) {
   const beyondError = metresApart(a, b) - a.ping.accuracy_m - b.ping.accuracy_m;
   return beyondError * 1000 > IMPOSSIBLE_MPS * (b.time - a.time);
-}
-
-/** Cuts a list wherever `isCut(previous, next)` holds. */
-export function splitWhere(items, isCut) {
-  const runs = [];
-  items.forEach((item, index) => {
-    if (index === 0 || isCut(items[index - 1], item)) runs.push([]);
-    runs.at(-1).push(item);
-  });
-  return runs;
 }
 
 /** Whether the pings from `first` to `last` leap away from `before` and come back to it. */
@@ -62,6 +53,8 @@ function withoutLooseEnds(entries) {
   return entries.slice(from, to);
 }
 
+const isBridged = (before, after) => before && after && !isImpossibleStep(before.at(-1), after[0]);
+
 /** Of runs that cannot be joined, the longer is believed. No single fix is trusted, so none can lock the rest out. */
 function withoutStrayRuns(entries) {
   const runs = splitWhere(entries, isImpossibleStep);
@@ -71,8 +64,6 @@ function withoutStrayRuns(entries) {
     (run.length <= LONGEST_SPIKE || isBridged(runs[index - 1], runs[index + 1]));
   return runs.filter((run, index) => !isStray(run, index)).flat();
 }
-
-const isBridged = (before, after) => before && after && !isImpossibleStep(before.at(-1), after[0]);
 
 /** Takes `{ping, time}` entries in time order, with no silence among them, and leaves out the far-off ones. */
 export const withoutOutliers = (entries) => withoutLooseEnds(withoutStrayRuns(withoutSpikes(entries)));

@@ -1,4 +1,4 @@
-import { splitWhere } from './outliers.js';
+import { splitWhere } from './runs.js';
 
 const SHORTEST_STOP_MS = 2 * 60_000;
 const ACTIVE_WITHIN_MS = 2 * 60_000;

@@ -1,9 +1,8 @@
 import { gapBetween, planeAt } from './geo.js';
-import { isImpossibleStep, splitWhere, withoutOutliers } from './outliers.js';
+import { stepsOf } from './movement.js';
+import { isImpossibleStep, withoutOutliers } from './outliers.js';
 import { SILENCE_MS } from './pings.js';
-import { simplify } from './simplify.js';
-import { smooth } from './smoothing.js';
-import { findStays, SLOWEST_WALK_MPS } from './stays.js';
+import { splitWhere } from './runs.js';
 import { readTrail } from './trail.js';
 
 const isSilence = (a, b) => b.time - a.time > SILENCE_MS;
@@ -19,35 +18,21 @@ function pointsOf(entries, plane) {
   return points;
 }
 
-/** The line through the points with each stay collapsed to one place, held from its first instant to its last. */
-function cornersOf(points) {
-  const corners = [];
-  let trip = [];
-  let next = 0;
-  for (const { first, last, centre } of findStays(points)) {
-    corners.push(simplify([...trip, ...points.slice(next, first), { ...points[first], ...centre }]));
-    trip = [{ ...points[last], ...centre }];
-    next = last + 1;
-  }
-  corners.push(simplify([...trip, ...points.slice(next)]));
-  return corners.flat();
-}
+const standing = (from, to, place) => ({ state: 'stationary', from, to, start: place, end: place, metres: 0 });
 
 function legsOf(entries) {
-  const plane = planeAt(entries[0].ping);
-  const corners = cornersOf(smooth(pointsOf(entries, plane)));
-  const places = corners.map((corner) => plane.toPosition(corner));
-  if (corners.length === 1) return [standing(entries[0].time, entries[0].time, places[0])];
-  return corners.slice(1).map((corner, index) => {
-    const [from, to] = [corners[index].time, corner.time];
-    const metres = gapBetween(corners[index], corner);
-    const isMoving = metres * 1000 >= (SLOWEST_WALK_MPS / 2) * (to - from);
-    const state = isMoving ? 'moving' : 'stationary';
-    return { state, from, to, start: places[index], end: places[index + 1], metres: isMoving ? metres : 0 };
-  });
+  const [{ ping, time }] = entries;
+  if (entries.length === 1) return [standing(time, time, { lat: ping.lat, lng: ping.lng })];
+  const plane = planeAt(ping);
+  return stepsOf(pointsOf(entries, plane)).map(({ start, end, isMoving }) => ({
+    state: isMoving ? 'moving' : 'stationary',
+    from: start.time,
+    to: end.time,
+    start: plane.toPosition(start),
+    end: plane.toPosition(end),
+    metres: isMoving ? gapBetween(start, end) : 0,
+  }));
 }
-
-const standing = (from, to, place) => ({ state: 'stationary', from, to, start: place, end: place, metres: 0 });
 
 /** Between two stretches nothing is known. A short wait is spent at the known place; anything else is no signal. */
 function bridge(from, to, start, end) {
