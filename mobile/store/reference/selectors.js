@@ -12,3 +12,6 @@ export const selectEvents = (state) => state.reference.events;
 export const selectTypesOfLot = createSelector([selectTypes, selectLot], (types, lot) =>
   types.filter((type) => type.active && (!lot?.type_ids || lot.type_ids.includes(type.id))),
 );
+
+/** The latest change that this user saved on the server. It may have altered what the phone keeps. */
+export const selectLastSave = (state) => state.reference.last_save;
