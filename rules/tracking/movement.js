@@ -23,15 +23,17 @@ function cornersOf(points) {
   return trips.flatMap(simplify);
 }
 
-function paceOf(start, end) {
-  const speed = speedBetween(start, end);
+function paceOf({ speed }) {
   if (speed < STILL_UNDER_MPS) return 'still';
   return speed < SLOW_UNDER_MPS ? 'slow' : 'brisk';
 }
 
-function getsSomewhere(run) {
+/** Slow steps are walking if they get somewhere, or keep up half the pace of the walk that they adjoin. */
+function isWalk(run, neighbours) {
   const error = run.reduce((sum, step) => sum + errorOf(step.end), 0) / run.length;
-  return run.some((step) => gapBetween(run[0].start, step.end) >= DRIFT_ERRORS * error);
+  if (run.some((step) => gapBetween(run[0].start, step.end) >= DRIFT_ERRORS * error)) return true;
+  const speed = speedBetween(run[0].start, run.at(-1).end);
+  return neighbours.some((step) => step && paceOf(step) === 'brisk' && speed >= step.speed / 2);
 }
 
 /** Turns points on a plane, with no silence among them, into straight steps: `{start, end, isMoving}`. */
@@ -39,9 +41,11 @@ export function stepsOf(points) {
   const corners = cornersOf(smooth(points));
   const steps = corners
     .slice(1)
-    .map((end, index) => ({ start: corners[index], end, pace: paceOf(corners[index], end) }));
-  return splitWhere(steps, (a, b) => a.pace !== b.pace).flatMap((run) => {
-    const isMoving = run[0].pace === 'brisk' || (run[0].pace === 'slow' && getsSomewhere(run));
+    .map((end, index) => ({ start: corners[index], end, speed: speedBetween(corners[index], end) }));
+  return splitWhere(steps, (a, b) => paceOf(a) !== paceOf(b)).flatMap((run, index, runs) => {
+    const pace = paceOf(run[0]);
+    const isMoving =
+      pace === 'brisk' || (pace === 'slow' && isWalk(run, [runs[index - 1]?.at(-1), runs[index + 1]?.[0]]));
     return run.map(({ start, end }) => ({ start, end, isMoving }));
   });
 }
