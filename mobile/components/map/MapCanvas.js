@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import MapSurface, { canDrawMap } from '../../device/map/MapSurface';
+import { boundsOf } from '../../device/map/view';
+import { selectOperator } from '../../store/reference/selectors';
+import { colors } from '../../theme';
+import EmptyState from '../EmptyState';
+import { MapViewContext } from './gather';
+import MapControls from './MapControls';
+
+const NO_INSETS = { top: 0, bottom: 0 };
+
+/**
+ * A map that fills its parent, with Area, Line and Pin layers as children. It frames the positions in `fit` when there
+ * first are some and whenever `fitKey` changes, and otherwise stays where the user put it. `insets` are the heights
+ * that bars cover. The ref has `fitTo(positions)`.
+ */
+export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_INSETS, onPress, style, children }) {
+  const operator = useSelector(selectOperator);
+  const surface = useRef(null);
+  const [ready, setReady] = useState(false);
+  const [view, setView] = useState(null);
+  const tileUrl = Platform.OS === 'web' ? operator?.tile_url : null;
+  const canFit = fit.length > 0;
+
+  function fitTo(positions, animated = true) {
+    if (ready && positions.length > 0) surface.current.show(boundsOf(positions), animated);
+  }
+
+  useImperativeHandle(ref, () => ({ fitTo }));
+  const frame = useEffectEvent(() => fitTo(fit, false));
+  useEffect(() => frame(), [ready, canFit, fitKey]);
+
+  if (!canDrawMap()) {
+    return (
+      <View style={[styles.canvas, styles.missing, { paddingTop: insets.top, paddingBottom: insets.bottom }, style]}>
+        <EmptyState
+          icon="map-outline"
+          title="No map in this build"
+          message="It was built without a Google Maps key. The web console shows the map."
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.canvas, style]}>
+      <MapViewContext value={view}>
+        <MapSurface
+          ref={surface}
+          label={label}
+          insets={insets}
+          tileUrl={tileUrl}
+          onReady={() => setReady(true)}
+          onPress={onPress}
+          onViewChange={setView}
+        >
+          {children}
+        </MapSurface>
+      </MapViewContext>
+      <MapControls
+        bottom={insets.bottom}
+        metresPerPoint={view?.metresPerPoint}
+        credit={tileUrl ? operator.tile_attribution : null}
+        onFit={canFit ? () => fitTo(fit) : null}
+        onZoom={(steps) => surface.current.zoomBy(steps)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.strip },
+  missing: { justifyContent: 'center' },
+});

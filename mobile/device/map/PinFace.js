@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, radii, shadows, type } from '../../theme';
+
+const CAPTION_HEIGHT = 20;
+
+/** What a pin looks like on every platform: a disc, a caption under it, or both. Its middle is the pin's position. */
+function PinFace({ text, caption, size, color = colors.brand, ink = colors.white, rim = colors.white, badge }) {
+  const disc = { width: size, height: size, backgroundColor: color, borderColor: rim };
+  return (
+    <View collapsable={false} style={[styles.face, size > 0 && caption && styles.balanced]}>
+      {size > 0 && (
+        <View style={[styles.disc, disc]}>
+          <Text allowFontScaling={false} style={[styles.text, { color: ink, fontSize: Math.max(12, size / 3) }]}>
+            {text}
+          </Text>
+          {badge && <View style={[styles.badge, { backgroundColor: badge }]} />}
+        </View>
+      )}
+      {caption && (
+        <View style={styles.caption}>
+          <Text allowFontScaling={false} numberOfLines={1} style={styles.captionText}>
+            {caption}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export default memo(PinFace);
+
+const styles = StyleSheet.create({
+  face: { alignItems: 'center', padding: 4, pointerEvents: 'none' },
+  balanced: { paddingTop: 4 + CAPTION_HEIGHT },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, borderWidth: 2, ...shadows.soft },
+  text: { ...type.caption, fontWeight: '700' },
+  badge: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: colors.white,
+  },
+  caption: {
+    height: CAPTION_HEIGHT,
+    maxWidth: 180,
+    justifyContent: 'center',
+    paddingHorizontal: 7,
+    borderRadius: radii.pill,
+    backgroundColor: colors.white,
+    ...shadows.soft,
+  },
+  captionText: { ...type.caption, fontWeight: '600', color: colors.text },
+});
