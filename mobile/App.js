@@ -1,0 +1,25 @@
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import GestureRoot from './navigation/GestureRoot';
+import Root from './navigation/Root';
+import { store } from './store';
+import { colors } from './theme';
+
+export default function App() {
+  return (
+    <GestureRoot style={styles.app}>
+      <Provider store={store}>
+        <SafeAreaProvider>
+          <StatusBar style="dark" />
+          <Root />
+        </SafeAreaProvider>
+      </Provider>
+    </GestureRoot>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1, backgroundColor: colors.page },
+});

@@ -1,0 +1,2 @@
+/** An installed app already carries its own code. */
+export function keepAppOffline() {}
