@@ -125,3 +125,8 @@ test('a walk across the date line is measured the short way round', () => {
   const pings = pingsAlong(eastwards(11)).map((ping, n) => ({ ...ping, lng: ((359.9985 + n * 0.0003) % 360) - 180 }));
   near(analyse(pings).figures.distance_m, 266, 2);
 });
+
+test('a still phone that hops to another Wi-Fi position and back has not moved', () => {
+  const fixes = Array.from({ length: 600 }, (_, n) => fix(n * 2, n > 300 && n < 400 ? 50 : 0, 0, 15));
+  assert.equal(analyse(sampleFixes(null, fixes).pings).figures.distance_m, 0);
+});

@@ -54,12 +54,12 @@ function trimmed(points, stay) {
   return { ...stay, first, last };
 }
 
-/** Whether the points from `first` to `last` really leave a stay: one fix alone does not show it. */
+/** Whether the points from `first` to `last` really leave a stay: it takes two in a row to show it. */
 function leaves(points, first, last, stay) {
   let away = 0;
   for (let index = first; index <= last && away < 2; index += 1) {
     const point = points[index];
-    if (gapBetween(point, stay.centre) > TRIP_RADII * Math.max(stay.radius, radiusOf(point))) away += 1;
+    away = gapBetween(point, stay.centre) > TRIP_RADII * Math.max(stay.radius, radiusOf(point)) ? away + 1 : 0;
   }
   return away >= 2;
 }
