@@ -37,6 +37,7 @@ module.exports = {
         locationWhenInUsePermission: LOCATION_USE,
         locationAlwaysPermission: LOCATION_USE,
         locationAlwaysAndWhenInUsePermission: LOCATION_USE,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
