@@ -1,1 +1,3 @@
-export default { screens: [] };
+import TrackingStatus from '../components/shift/TrackingStatus';
+
+export default { screens: [], OfficerBanner: TrackingStatus };
