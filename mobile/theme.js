@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 export const colors = {
   brand: '#512DA8',
   brandPressed: '#3F2287',
+  brandSoft: '#B39DDB',
   wash8: 'rgba(81, 45, 168, 0.08)',
   wash12: 'rgba(81, 45, 168, 0.12)',
   wash25: 'rgba(81, 45, 168, 0.25)',
