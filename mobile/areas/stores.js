@@ -1,4 +1,5 @@
 import lookup from './lookup.store';
+import maps from './maps.store';
 import tickets from './tickets.store';
 import tracker from './tracker.store';
 
@@ -10,7 +11,7 @@ import tracker from './tracker.store';
  *   outboxKinds   see store/outbox/index.js
  *   effects       [(store) => stop]: run while someone is signed in and the app is open
  */
-const areas = [lookup, tracker, tickets];
+const areas = [lookup, tracker, tickets, maps];
 
 export const reducers = Object.assign({}, ...areas.map((area) => area.reducers));
 export const persist = Object.assign({}, ...areas.map((area) => area.persist));

@@ -1,0 +1,3 @@
+import { liveSlice } from '../store/live/slice';
+
+export default { reducers: { live: liveSlice.reducer } };

@@ -1,0 +1,22 @@
+import { memo } from 'react';
+import { colors } from '../../theme';
+import { Pin } from '../map';
+
+/** Officers too close together to tell apart. Its caption keeps those who need a look from hiding in a crowd. */
+function GroupPin({ id, position, count, late, outside, onPress }) {
+  const note = (outside > 0 && `${outside} outside`) || (late > 0 && `${late} late`) || undefined;
+  return (
+    <Pin
+      position={position}
+      label={[`${count} officers`, note].filter(Boolean).join(', ')}
+      text={count}
+      caption={note}
+      size={44}
+      rim={colors.selected}
+      layer={1}
+      onPress={() => onPress(id)}
+    />
+  );
+}
+
+export default memo(GroupPin);

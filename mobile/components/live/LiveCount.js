@@ -1,0 +1,20 @@
+import { isShiftOpen } from '@lotwarden/rules/tracking/shiftTime.js';
+import { useNow } from '../../hooks/useNow';
+import { useLiveQuery } from '../../store/live';
+import { colors } from '../../theme';
+import { countOf } from '../../utils/format';
+import Text from '../Text';
+
+/** The number of officers on shift, for the header of a wide screen. */
+export default function LiveCount() {
+  const now = useNow();
+  const { count } = useLiveQuery(undefined, {
+    selectFromResult: ({ data }) => ({ count: data?.filter((shift) => isShiftOpen(shift, now)).length }),
+  });
+  if (count === undefined) return null;
+  return (
+    <Text variant="label" color={colors.white}>
+      {countOf(count, 'officer')} on shift
+    </Text>
+  );
+}

@@ -1,0 +1,47 @@
+import { freshnessOf } from '@lotwarden/rules/tracking/freshness.js';
+import { useCallback, useEffect, useRef } from 'react';
+import { gather, useMapView } from '../map/gather';
+import GroupPin from './GroupPin';
+import OfficerPin from './OfficerPin';
+import { ageOf } from './officerStatus';
+
+/** A small team is told apart until its pins touch. A crowd gets more room, which bounds the number of pins. */
+const ROOM = { few: { width: 36, height: 36 }, many: { width: 84, height: 84 } };
+const CROWD = 60;
+
+export default function OfficerPins({ officers, now, onOfficerPress, onGroupPress }) {
+  const located = officers.filter((officer) => officer.position);
+  const room = located.length > CROWD ? ROOM.many : ROOM.few;
+  const groups = gather(located, (officer) => officer.position, useMapView(), room);
+
+  // A group's pin is redrawn only when its looks change, so its members are looked up when it is pressed.
+  const latest = useRef(groups);
+  useEffect(() => void (latest.current = groups));
+  const pressGroup = useCallback(
+    (id) => onGroupPress(latest.current.find(({ items }) => items[0].shift_id === id).items),
+    [onGroupPress],
+  );
+
+  return groups.map(({ position, items }) => {
+    const [officer] = items;
+    return items.length === 1 ? (
+      <OfficerPin
+        key={officer.shift_id}
+        officer={officer}
+        freshness={freshnessOf(position, now)}
+        age={ageOf(position, now)}
+        onPress={onOfficerPress}
+      />
+    ) : (
+      <GroupPin
+        key={officer.shift_id}
+        id={officer.shift_id}
+        position={position}
+        count={items.length}
+        late={items.filter((item) => freshnessOf(item.position, now) !== 'green').length}
+        outside={items.filter((item) => item.outside_lot).length}
+        onPress={pressGroup}
+      />
+    );
+  });
+}

@@ -1,0 +1,28 @@
+import { colors } from '../../theme';
+import { initialsOf } from '../../utils/format';
+import { Line, Pin } from '../map';
+import { stateAt, wayTo } from './routeShape';
+
+const TAIL_MS = 5 * 60_000;
+
+/** The only layer that changes while a replay runs: the officer, and the last minutes of their way. */
+export default function Playhead({ shape, at, name }) {
+  const replaying = at !== null;
+  const way = wayTo(shape, at ?? Infinity, TAIL_MS);
+  if (!way) return null;
+  const silent = replaying && stateAt(shape, at) === 'no_signal';
+  return (
+    <>
+      {replaying && <Line points={way.tail} width={5} raised />}
+      <Pin
+        position={way.position}
+        label={replaying ? 'Position in the replay' : 'Last position'}
+        text={name && initialsOf(name)}
+        caption={silent ? 'No signal' : undefined}
+        size={name ? 36 : 22}
+        color={silent ? colors.markerGrey : colors.brand}
+        layer={replaying ? 3 : 1}
+      />
+    </>
+  );
+}
