@@ -1,3 +1,4 @@
+import './trackingTask';
 import { registerRootComponent } from 'expo';
 import App from './App';
 import { startCrashReports } from './device/crashes';

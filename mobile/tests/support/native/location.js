@@ -1,14 +1,24 @@
+import { Platform } from 'react-native';
 import { phone } from '../phone';
+
+// Stands in for expo-location and expo-task-manager, with the answers and refusals of their native sources.
 
 const permission = (kind) => async () => {
   const { [kind]: status, precise } = phone.location;
-  return {
-    status,
-    granted: status === 'granted',
-    canAskAgain: status !== 'denied',
-    ios: { accuracy: precise ? 'full' : 'reduced' },
-    android: { accuracy: precise ? 'fine' : 'coarse' },
-  };
+  const details = Platform.select({
+    ios: { ios: { accuracy: precise ? 'full' : 'reduced' } },
+    android: { android: { accuracy: precise ? 'fine' : 'coarse' } },
+  });
+  return { status, granted: status === 'granted', canAskAgain: status !== 'denied', ...details };
+};
+
+/** An 'undetermined' permission takes its answer from `phone.location.answers`. Each question is noted in `asked`. */
+const question = (kind) => () => {
+  const { answers = {}, asked = [] } = phone.location;
+  if (phone.location[kind] === 'undetermined') {
+    Object.assign(phone.location, { [kind]: answers[kind] ?? 'granted', asked: [...asked, kind] });
+  }
+  return permission(kind)();
 };
 
 function requirePermission() {
@@ -19,11 +29,10 @@ const currentFix = () => phone.location.position && { coords: phone.location.pos
 
 export const location = {
   Accuracy: { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 },
-  ActivityType: { Other: 1, AutomotiveNavigation: 2, Fitness: 3, OtherNavigation: 4, Airborne: 5 },
   getForegroundPermissionsAsync: permission('foreground'),
-  requestForegroundPermissionsAsync: permission('foreground'),
+  requestForegroundPermissionsAsync: question('foreground'),
   getBackgroundPermissionsAsync: permission('background'),
-  requestBackgroundPermissionsAsync: permission('background'),
+  requestBackgroundPermissionsAsync: question('background'),
   hasServicesEnabledAsync: async () => phone.location.servicesEnabled,
   hasStartedLocationUpdatesAsync: async (task) => phone.location.updates.has(task),
 
@@ -38,14 +47,9 @@ export const location = {
     return currentFix();
   },
 
-  async watchPositionAsync(_options, watcher) {
-    requirePermission();
-    phone.location.watchers.add(watcher);
-    return { remove: () => phone.location.watchers.delete(watcher) };
-  },
-
   async startLocationUpdatesAsync(task, options) {
     requirePermission();
+    if (phone.location.refusesToStart) throw new Error('Couldn’t start the foreground service');
     phone.location.updates.set(task, options);
   },
 
@@ -54,18 +58,18 @@ export const location = {
   },
 };
 
-export const taskManager = {
-  defineTask: (name, task) => phone.tasks.set(name, task),
-  isTaskDefined: (name) => phone.tasks.has(name),
-  isTaskRegisteredAsync: location.hasStartedLocationUpdatesAsync,
-  isAvailableAsync: async () => true,
-};
+export const taskManager = { defineTask: (name, task) => phone.tasks.set(name, task) };
 
-/** Hands `{coords, timestamp}` fixes to the running tasks and watchers. An undefined task is dropped, as on a phone. */
-export async function deliverLocations(locations) {
+/** An undefined task is dropped, as on a phone. */
+async function wakeTasks(event) {
   for (const taskName of [...phone.location.updates.keys()]) {
     if (!phone.tasks.has(taskName)) phone.location.updates.delete(taskName);
-    await phone.tasks.get(taskName)?.({ data: { locations }, error: null, executionInfo: { taskName } });
+    await phone.tasks.get(taskName)?.({ ...event, executionInfo: { taskName } });
   }
-  locations.forEach((fix) => phone.location.watchers.forEach((watcher) => watcher(fix)));
 }
+
+/** Hands `{coords, timestamp}` fixes to the running tasks. */
+export const deliverLocations = (locations) => wakeTasks({ data: { locations }, error: null });
+
+/** What iOS sends a running task when its permission is taken away. */
+export const deliverLocationError = () => wakeTasks({ data: null, error: { code: 1, message: 'kCLErrorDomain' } });
