@@ -6,19 +6,26 @@ import { settleWithin } from '../../utils/settleWithin';
 import { selectIsOffline } from '../connection';
 import { flushOutbox } from '../outbox';
 import { saveToDisk } from '../persistence';
+import { refreshShifts } from './actions';
 import { fixesOf } from './fixes';
 import { queuePings } from './pingQueue';
 import { selectSampler, selectShiftRecordedHere } from './selectors';
 import { trackingChanged } from './slices';
 import { steerTracking } from './steer';
 
-// Android gives the task 15 s.
-const UPLOAD_WAIT_MS = 10_000;
+// Android gives the task 15 s in all.
+const UPLOAD_WAIT_MS = 8000;
+const ASK_WAIT_MS = 4000;
 const STEER_EVERY_MS = 15_000;
+const ASK_AFTER_MS = 60_000;
 
 const inTurn = createTurns();
 let upload = null;
 let steeredAt = 0;
+let inTouchAt = 0;
+
+// A clock that was set back counts as time gone by.
+const isPast = (since, ms) => Math.abs(Date.now() - since) >= ms;
 
 /** Resolves to whether a ping was due and is now on disk. */
 async function record(locations, dispatch, getState) {
@@ -35,7 +42,8 @@ async function record(locations, dispatch, getState) {
     dispatch(trackingChanged({ disk_full: true }));
     return false;
   }
-  dispatch(trackingChanged({ shift_id: shift.id, sampler: state, ...(pings.length > 0 && { disk_full: false }) }));
+  const proof = pings.length > 0 && { disk_full: false, start_failed: false };
+  dispatch(trackingChanged({ shift_id: shift.id, sampler: state, ...proof }));
   return pings.length > 0;
 }
 
@@ -48,7 +56,12 @@ function sendQueue(dispatch, getState) {
 /** The location task's work: to disk first, then to the server. It gets no locations when the device reports a fault. */
 export const takeLocations = (locations) => async (dispatch, getState) => {
   const pinged = await inTurn(() => record(locations, dispatch, getState));
-  const checkAccess = locations.length === 0 || Math.abs(Date.now() - steeredAt) >= STEER_EVERY_MS;
+  // With no pings there are no replies, and only a reply tells that the shift is over or the phone's clock has jumped.
+  const outOfTouch = !pinged && isPast(inTouchAt, ASK_AFTER_MS);
+  if (pinged || outOfTouch) inTouchAt = Date.now();
+  if (outOfTouch) await settleWithin(ASK_WAIT_MS, dispatch(refreshShifts()));
+
+  const checkAccess = locations.length === 0 || isPast(steeredAt, STEER_EVERY_MS);
   if (checkAccess) {
     steeredAt = Date.now();
     await dispatch(steerTracking());
