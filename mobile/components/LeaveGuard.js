@@ -1,20 +1,27 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import Dialog from './Dialog';
 import DiscardQuestion from './DiscardQuestion';
 
-/** Asks before the user goes back from a screen with unsaved input. A `replace` after saving passes freely. */
-export default function LeaveGuard({ dirty, onDiscard }) {
+/**
+ * Asks before the user goes back from a screen with unsaved input, and calls `onLeave` once they do go back.
+ * A `replace` after saving passes freely.
+ */
+export default function LeaveGuard({ dirty, onLeave }) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
   usePreventRemove(Boolean(dirty), ({ data: { action } }) =>
     action.type === 'REPLACE' ? navigation.dispatch(action) : setHeldAction(action),
   );
+  useEffect(
+    () => navigation.addListener('beforeRemove', ({ data }) => dirty || data.action.type === 'REPLACE' || onLeave?.()),
+    [navigation, dirty, onLeave],
+  );
 
   function discard() {
     setHeldAction(null);
     navigation.dispatch(heldAction);
-    onDiscard?.();
+    onLeave?.();
   }
 
   return (

@@ -8,6 +8,7 @@ import { effects } from '../areas/stores';
 import { useIsWide } from '../hooks/useIsWide';
 import { syncEffects } from '../store/keepInSync';
 import { hasRole } from '../store/session';
+import { resumeTicket } from '../store/tickets/resume';
 import { colors } from '../theme';
 import { AllowedScreens } from './AllowedScreens';
 import { signedInLinking } from './linking';
@@ -46,6 +47,12 @@ export default function SignedIn({ role }) {
   const openTab = (screen, params) => navigation.navigate('Tabs', { screen, params }, { pop: true });
   const open = (name) => (isTab(name) ? openTab(name) : navigation.navigate(name, undefined, { pop: true }));
 
+  function resume() {
+    noteTrail();
+    const route = store.dispatch(resumeTicket());
+    if (route) navigation.navigate(route.name, route.params);
+  }
+
   // Lets any screen name a tab as it names any other route.
   function reachTab({ payload }) {
     if (isTab(payload?.name) && allowed.some(({ name }) => name === payload.name))
@@ -59,7 +66,7 @@ export default function SignedIn({ role }) {
         theme={THEME}
         linking={linking}
         documentTitle={DOCUMENT_TITLE}
-        onReady={noteTrail}
+        onReady={resume}
         onStateChange={noteTrail}
         onUnhandledAction={reachTab}
       >

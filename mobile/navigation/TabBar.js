@@ -5,9 +5,9 @@ import Icon from '../components/Icon';
 import Text from '../components/Text';
 import { useIsWide } from '../hooks/useIsWide';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
-import { hasRole, selectUser } from '../store/session';
+import { selectUser } from '../store/session';
 import { colors, shadows, sizes, space } from '../theme';
-import { MANAGER_TABS, OFFICER_TABS } from './menu';
+import { tabsOf } from './menu';
 
 const TAB_WIDTH = 72;
 
@@ -20,10 +20,8 @@ export default function TabBar({ state, navigation, insets }) {
   const typing = useKeyboardShown();
   if (isWide || typing) return null;
 
-  // A manager on patrol gets an officer's tabs, and returns through More.
   const current = state.routes[state.index].name;
-  const overseeing = hasRole(user, 'manager') && MANAGER_TABS.some(({ name }) => name === current);
-  const tabs = overseeing ? MANAGER_TABS : OFFICER_TABS;
+  const tabs = tabsOf(user, current);
   const roomy = Math.min(width - 2 * sizes.tabBarInset, sizes.dialog);
   const barWidth = Math.min(Math.max(roomy, tabs.length * TAB_WIDTH), width - 2 * space.xs);
 

@@ -1,14 +1,12 @@
+import { hasRole } from '../store/session';
+
 const tab = (name, label, icon) => ({ name, label, icon });
 
 const MORE = tab('More', 'More', 'ellipsis-horizontal-circle-outline');
 
-export const OFFICER_TABS = [
-  tab('Patrol', 'Patrol', 'search-outline'),
-  tab('MyShift', 'My shift', 'walk-outline'),
-  MORE,
-];
+const OFFICER_TABS = [tab('Patrol', 'Patrol', 'search-outline'), tab('MyShift', 'My shift', 'walk-outline'), MORE];
 
-export const MANAGER_TABS = [
+const MANAGER_TABS = [
   tab('LiveMap', 'Map', 'map-outline'),
   tab('Violations', 'Violations', 'receipt-outline'),
   tab('Disputes', 'Disputes', 'chatbubbles-outline'),
@@ -20,16 +18,21 @@ const TAB_NAMES = [...MANAGER_TABS, ...OFFICER_TABS].map(({ name }) => name);
 
 export const isTab = (name) => TAB_NAMES.includes(name);
 
-const isIn = (tabs) => (screen) => screen.name !== MORE.name && tabs.some(({ name }) => name === screen.name);
+/** The tab bar's tabs. A manager on patrol gets an officer's, and returns through More. */
+export const tabsOf = (user, current) =>
+  hasRole(user, 'manager') && MANAGER_TABS.some(({ name }) => name === current) ? MANAGER_TABS : OFFICER_TABS;
 
-/** The screens that a menu lists, in groups. A tab's own icon stands in where its screen names none. */
-export function menuGroups(screens) {
+/** The screens that a menu lists, in groups, without those named in `except`. */
+export function menuGroups(screens, except = [MORE.name]) {
+  const offered = screens.filter(({ name }) => !except.includes(name));
   const fromTabs = (tabs) =>
-    tabs.flatMap(({ name, icon }) => screens.filter(isIn([{ name }])).map((screen) => ({ icon, ...screen })));
-  const others = screens.filter(({ name, icon }) => icon && !isTab(name));
+    tabs.flatMap(({ name, icon }) =>
+      offered.filter((screen) => screen.name === name).map((screen) => ({ ...screen, icon })),
+    );
+  const others = offered.filter(({ name, icon }) => icon && !isTab(name));
   return [
     { title: 'Oversee', screens: fromTabs(MANAGER_TABS) },
     { title: 'Manage', screens: others.filter(({ role }) => role !== 'officer') },
-    { title: 'On foot', screens: [...fromTabs(OFFICER_TABS), ...others.filter(({ role }) => role === 'officer')] },
+    { title: 'On patrol', screens: [...fromTabs(OFFICER_TABS), ...others.filter(({ role }) => role === 'officer')] },
   ].filter((group) => group.screens.length > 0);
 }

@@ -1,4 +1,3 @@
-import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { installNetwork } from './native/network';
 
@@ -24,4 +23,3 @@ jest.mock('react-native-maps', () => require('./mapsMock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 installNetwork();
-configure({ asyncUtilTimeout: 20_000 });
