@@ -1,0 +1,62 @@
+import { amountDue } from '@lotwarden/rules/amounts.js';
+import { findBlock } from '@lotwarden/rules/blocks.js';
+
+// An answer has the shape of GET /lookup, with `as_of`: when it was true.
+
+const RECENT_MS = 4 * 3_600_000;
+
+const sumDue = (violations, now) => violations.reduce((sum, violation) => sum + amountDue(violation, now), 0);
+
+function countByState(violations) {
+  const counts = new Map();
+  for (const { state } of violations) counts.set(state, (counts.get(state) ?? 0) + 1);
+  return [...counts].map(([state, count]) => ({ state, count }));
+}
+
+/** What the phone can say by itself. `cached` is the server's last answer for this vehicle, if there was one. */
+export function answerFromIndex(vehicle, { blocks, violations, partial, as_of, events, cached }, now) {
+  const entries = blocks.filter(({ state }) => state === vehicle.state);
+  const own = violations.filter(({ state }) => state === vehicle.state);
+  const answer = {
+    block: findBlock({ entries, events, ...vehicle }, now),
+    open_violations: { count: own.length, total_due_cents: sumDue(own, now) },
+    other_states: countByState(violations.filter(({ state }) => state !== vehicle.state)),
+    recent_citations: own,
+    partial,
+    as_of,
+  };
+  const isNewer = cached && (!as_of || cached.as_of > as_of);
+  if (!isNewer && !(cached && partial)) return answer;
+  // The cached block has no end date, so it counts only where the phone's own list has not heard of it.
+  const isNewBlock = isNewer && entries.length === 0 && cached.block?.kind === 'plate';
+  return { ...cached, block: answer.block ?? (isNewBlock ? cached.block : null) };
+}
+
+/** This phone's tickets for the vehicle that `answer` cannot know of. `known` are violations that it does count. */
+function ticketsMissingFrom({ as_of }, known, tickets, { plate, state }) {
+  const counted = new Set(known.map(({ client_uuid }) => client_uuid));
+  return tickets.filter(
+    (ticket) =>
+      ticket.plate === plate &&
+      ticket.state === state &&
+      !ticket.no_plate &&
+      !ticket.refused &&
+      !counted.has(ticket.client_uuid) &&
+      (!ticket.synced || !as_of || ticket.synced_at > as_of),
+  );
+}
+
+/** The server's answer if there is one, else the phone's, with each of this phone's tickets counted exactly once. */
+export function bestAnswer({ phone, server, ...vehicle }, { tickets, officerId }, now) {
+  const answer = server ?? phone;
+  const known = [...(phone?.recent_citations ?? []), ...(server?.recent_citations ?? [])];
+  const missing = ticketsMissingFrom(answer, known, tickets, vehicle);
+  const { count, total_due_cents } = answer.open_violations;
+  return {
+    ...answer,
+    open_violations: { count: count + missing.length, total_due_cents: total_due_cents + sumDue(missing, now) },
+    recent_citations: [...answer.recent_citations, ...missing.map((ticket) => ({ ...ticket, officer_id: officerId }))]
+      .filter(({ issued_at }) => now - Date.parse(issued_at) <= RECENT_MS)
+      .sort((a, b) => b.issued_at.localeCompare(a.issued_at)),
+  };
+}
