@@ -11,8 +11,8 @@ import { ensureBuilt, EXPO_ENV } from './lib/webBuilds.js';
 const WORKERS = Math.min(4, os.availableParallelism());
 
 /** Files are named one by one, or the runner would also run the support files beside them. */
-function nodeTests(folder, { concurrency = WORKERS, env } = {}) {
-  const files = fs.readdirSync(path.join(ROOT, folder)).filter((name) => name.endsWith('.test.js'));
+function nodeTests(folder, { concurrency = WORKERS, env, only = '' } = {}) {
+  const files = fs.readdirSync(path.join(ROOT, folder)).filter((name) => name.endsWith(`${only}.test.js`));
   const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`];
   return run(process.execPath, [...flags, ...files.map((name) => path.join(folder, name))], { env });
 }
@@ -39,7 +39,8 @@ const SUITES = {
     const command = ['expo', 'export', '--platform', 'ios', '--platform', 'android', '--output-dir', output];
     await npm(['exec', '--no', '--', ...command, ...bytecode], { cwd: path.join(ROOT, 'mobile'), env: EXPO_ENV });
   },
-  install: () => nodeTests('scripts/test', { concurrency: 1 }),
+  packed: () => nodeTests('scripts/test', { only: 'packed' }),
+  git: () => nodeTests('scripts/test', { only: 'git' }),
 };
 // The others need PostgreSQL, or take minutes, and run when named.
 const USUAL = ['rules', 'server', 'faults', 'app', 'browser'];

@@ -32,10 +32,23 @@ async function ensureSqliteLoads() {
   );
 }
 
-export async function ensureInstalled() {
+/** Everything that the builds need. No library needs an install script for that. */
+export async function ensureLibraries() {
   assertNodeVersion();
-  if (!matchesLockFile()) {
-    await step('Install the libraries', () => npm(['ci', '--include=dev', '--ignore-scripts']));
-  }
+  if (matchesLockFile()) return;
+  // An outer npm hands down its own flags, such as --global or --dry-run, and reads standard output.
+  const flags = [
+    '--include=dev',
+    '--ignore-scripts',
+    '--global=false',
+    '--install-links=false',
+    '--dry-run=false',
+    '--json=false',
+  ];
+  await step('Install the libraries', () => npm(['ci', ...flags], { stdio: ['ignore', 2, 2] }));
+}
+
+export async function ensureInstalled() {
+  await ensureLibraries();
   await ensureSqliteLoads();
 }

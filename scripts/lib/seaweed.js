@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { AwsClient } from 'aws4fetch';
@@ -26,7 +26,13 @@ export async function startSeaweed() {
   const client = new AwsClient({ accessKeyId: accessKey, secretAccessKey: secretKey, service: 's3', retries: 0 });
   const call = async (method, url, body) => (await client.fetch(url, { method, body })).ok;
   const flags = [
-    ...['-ip=127.0.0.1', '-ip.bind=127.0.0.1', '-master.telemetry=false', `-dir=${folder}`],
+    ...[
+      '-ip=127.0.0.1',
+      '-ip.bind=127.0.0.1',
+      '-master.telemetry=false',
+      '-master.electionTimeout=1s',
+      `-dir=${folder}`,
+    ],
     ...['-master.volumeSizeLimitMB=16', '-volume.max=50', '-volume.minFreeSpace=0'],
     ...['-s3', `-s3.config=${identities}`, '-s3.port.iceberg=0'],
     ...['s3', 'filer'].map((part) => `-${part}.localSocket=${path.join(folder, part)}.sock`),
@@ -37,7 +43,7 @@ export async function startSeaweed() {
     // The store answers before it has room for files.
     async isReady() {
       await call('PUT', bucket);
-      return (await call('PUT', `${bucket}/probe`, 'x'.repeat(4096))) && call('DELETE', `${bucket}/probe`);
+      return (await call('PUT', `${bucket}/probe`, randomBytes(100_000))) && call('DELETE', `${bucket}/probe`);
     },
   });
 

@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ENGINES, healthOf, NEEDS_POSTGRES, postgresFor, startServerProcess } from './support/serverProcess.js';
+import { assertHoldsExactly, eventually, keepWorking, newOperator } from './support/work.js';
+
+for (const engine of ENGINES) {
+  test(
+    `kill -9 while issuing, uploading and paying loses and doubles nothing on ${engine.name}`,
+    engine.options,
+    async (t) => {
+      const server = await startServerProcess(t, await engine.emptyDatabase(t));
+      const operator = await newOperator(server.url);
+      const work = keepWorking(operator, () => server.url);
+      for (const tickets of [3, 7, 1, 11]) {
+        await work.advance(tickets);
+        await server.stop('SIGKILL');
+        await server.startAgain();
+      }
+      await assertHoldsExactly(server.url, operator.token, await work.finish());
+    },
+  );
+}
+
+test('the server rides out a crash of PostgreSQL, and /health says so meanwhile', NEEDS_POSTGRES, async (t) => {
+  const postgres = await postgresFor(t);
+  const server = await startServerProcess(t, { DATABASE_URL: postgres.url });
+  const operator = await newOperator(server.url);
+  const work = keepWorking(operator, () => server.url);
+  for (const tickets of [5, 9]) {
+    await work.advance(tickets);
+    await postgres.crash();
+    await eventually(async () => assert.equal(await healthOf(server.url), 503));
+    // Neither 401, which would sign the officer out, nor 500.
+    await assert.rejects(operator.admin.post('/violations', operator.draft()), { status: 503 });
+    await postgres.startAgain();
+    await eventually(async () => assert.equal(await healthOf(server.url), 200));
+  }
+  await work.advance(5);
+  await assertHoldsExactly(server.url, operator.token, await work.finish());
+});

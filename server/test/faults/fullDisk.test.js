@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+import { test } from 'node:test';
+import { formOf } from '../../cli/demo/apiClient.js';
+import { folderFor, healthOf, SERVER_COMMAND, startServerProcess } from './support/serverProcess.js';
+import { assertHoldsExactly, eventually, keepWorking, newOperator, noisePhoto, sendPayment } from './support/work.js';
+
+const DATA_DIR = folderFor('disk');
+
+/** The small disk exists only in the command's own mount namespace, and goes away with it. */
+const onSmallDisk = (command) => [
+  ...['unshare', '--map-root-user', '--mount', 'sh', '-c', 'mount -t tmpfs -o size=32m tmpfs "$0" && exec "$@"'],
+  DATA_DIR,
+  ...command,
+];
+
+const [program, ...trial] = onSmallDisk(['true']);
+const skip = spawnSync(program, trial).status !== 0 && 'this system lets no test mount a small disk of its own';
+
+test('a full disk refuses writes, keeps reads going, and needs no restart once there is room', { skip }, async (t) => {
+  const server = await startServerProcess(t, { DATA_DIR }, onSmallDisk(SERVER_COMMAND));
+  const operator = await newOperator(server.url);
+  const { admin } = operator;
+  const violation = await admin.post('/violations', operator.draft());
+  const upload = [`/violations/${violation.id}/photos`, formOf({ photo: await noisePhoto() })];
+  const work = keepWorking(operator, () => server.url);
+  await work.advance(6);
+
+  const ballast = `/proc/${server.pid()}/root${DATA_DIR}/ballast`;
+  const fill = () => assert.throws(() => fs.appendFileSync(ballast, Buffer.alloc(33 << 20)), { code: 'ENOSPC' });
+  await eventually(async () => {
+    fill();
+    assert.equal(await healthOf(server.url), 503);
+  });
+  fill();
+  await assert.rejects(admin.post(...upload), { status: 503 });
+  const lookup = await admin.get(`/lookup?plate=${violation.plate}&state=CA&lot_id=${operator.lot.id}`);
+  assert.equal(lookup.open_violations.count, 1);
+
+  fs.rmSync(ballast);
+  await eventually(async () => assert.equal(await healthOf(server.url), 200));
+  await work.advance(6);
+  const photo = await admin.post(...upload);
+  await sendPayment(server.url, violation);
+  await assertHoldsExactly(server.url, operator.token, [
+    ...(await work.finish()),
+    { ...violation, photo_id: photo.id },
+  ]);
+});
