@@ -6,7 +6,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Field from '../../components/form/Field';
 import FormError from '../../components/form/FormError';
-import SelectField from '../../components/form/SelectField';
+import TimeZoneField from '../../components/form/TimeZoneField';
 import Text from '../../components/Text';
 import { useZodForm } from '../../hooks/useZodForm';
 import { setUpOperator } from '../../store/account';
@@ -16,11 +16,6 @@ import Welcome from './Welcome';
 const schema = setupRequest.omit({ setup_token: true });
 
 const ownZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-const zoneOptions = () =>
-  [...new Set([ownZone(), ...Intl.supportedValuesOf('timeZone')])]
-    .sort()
-    .map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }));
 
 const slugOf = (name) =>
   (
@@ -69,7 +64,7 @@ export default function SetUp({ token, onDone }) {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Field form={form} name="timezone" label="Time zone" as={SelectField} options={zoneOptions()} />
+      <Field form={form} name="timezone" label="Time zone" as={TimeZoneField} />
       <Text variant="section" role="heading" aria-level={2}>
         Your admin account
       </Text>

@@ -1,0 +1,30 @@
+import { extractText } from 'unpdf';
+
+/** Presses a print button and returns the HTML of the frame that the browser was asked to print. */
+export async function printedBy(page, printButton) {
+  await page.evaluate(() => {
+    window.printed = null;
+    const noteThePrinting = ({ target }) => {
+      if (target.contentWindow) target.contentWindow.print = () => (window.printed = target.srcdoc);
+    };
+    document.addEventListener('load', noteThePrinting, { capture: true });
+  });
+  await printButton.click();
+  return (await page.waitForFunction(() => window.printed)).jsonValue();
+}
+
+/** Renders a document to a real PDF, without a network. Returns each page's text, and a picture at the paper's width. */
+export async function onPaper(browser, html, inches) {
+  const page = await browser.newPage({
+    offline: true,
+    viewport: { width: inches.width * 96, height: 600 },
+    deviceScaleFactor: 2,
+  });
+  await page.setContent(html);
+  const pdf = await page.pdf({ width: `${inches.width}in`, height: `${inches.height}in` });
+  const overflows = await page.evaluate(() => document.documentElement.scrollWidth > window.innerWidth);
+  const picture = await page.screenshot({ fullPage: true });
+  await page.close();
+  const { text } = await extractText(new Uint8Array(pdf));
+  return { pages: text.map((words) => words.replace(/\s+/g, ' ')), overflows, picture };
+}
