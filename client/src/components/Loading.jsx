@@ -1,0 +1,15 @@
+import Button from './Button.jsx';
+import Notice from './Notice.jsx';
+import Page from './Page.jsx';
+import Spinner from './Spinner.jsx';
+
+export default function Loading({ error, onRetry }) {
+  if (!error) return <Spinner label="Loading…" />;
+  const isMissing = error.status === 404;
+  return (
+    <Page title={isMissing ? 'Page not found' : "This page didn't load"}>
+      <Notice tone="error">{error.message}</Notice>
+      {!isMissing && <Button onClick={onRetry}>Try again</Button>}
+    </Page>
+  );
+}

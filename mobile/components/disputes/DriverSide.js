@@ -1,0 +1,25 @@
+import { useFormat } from '../../hooks/useFormat';
+import Card from '../Card';
+import DetailRow from '../DetailRow';
+import PhotoGrid from '../PhotoGrid';
+import Section from '../Section';
+import Text from '../Text';
+
+export default function DriverSide({ dispute }) {
+  const format = useFormat();
+  const filed = `${format.date(dispute.created_at)}, ${format.time(dispute.created_at)}`;
+  return (
+    <Section title="The driver says">
+      <Card>
+        <Text selectable>{dispute.reason}</Text>
+        {dispute.attachments.length > 0 ? (
+          <PhotoGrid photos={dispute.attachments} label="Driver's photo" />
+        ) : (
+          <Text variant="secondary">The driver sent no photos.</Text>
+        )}
+        <DetailRow icon="mail-outline" label="Email" value={dispute.email} />
+        <DetailRow icon="time-outline" label="Filed" value={filed} />
+      </Card>
+    </Section>
+  );
+}

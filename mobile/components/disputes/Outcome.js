@@ -1,0 +1,32 @@
+import { useFormat } from '../../hooks/useFormat';
+import Banner from '../Banner';
+import Card from '../Card';
+import DetailRow from '../DetailRow';
+import ResendNotice from '../mail/ResendNotice';
+import Text from '../Text';
+import { DECISIONS } from './decisions';
+
+/** A reviewed dispute's decision, and whether the driver has been told. */
+export default function Outcome({ dispute }) {
+  const format = useFormat();
+  const { outcome, icon } = DECISIONS[dispute.status];
+  const { email_sent_at: sentAt, mail } = dispute;
+  const unsent = mail.status === 'failed' ? 'Not sent' : 'Sending…';
+  return (
+    <Card>
+      <Banner icon={icon} title={outcome} />
+      <Text selectable>{dispute.review_note}</Text>
+      <DetailRow
+        icon="person-outline"
+        label="Reviewed"
+        value={`${format.date(dispute.reviewed_at)} by ${dispute.reviewer_name}`}
+      />
+      <DetailRow
+        icon="mail-outline"
+        label="Email"
+        value={sentAt ? `Sent ${format.date(sentAt)}, ${format.time(sentAt)}` : unsent}
+      />
+      {mail.status === 'failed' ? <ResendNotice mail={mail} /> : null}
+    </Card>
+  );
+}
