@@ -19,7 +19,9 @@
   border-radius: 50%;
   appearance: none;
   background: white;
-  box-shadow: 0 0 0 2px white;
+  box-shadow:
+    0 0 0 2px white,
+    0 0 0 var(--ring, 0) var(--thumb);
 }
 
 .range-input::-moz-range-thumb {
@@ -28,5 +30,13 @@
   border: 6px solid var(--thumb);
   border-radius: 50%;
   background: white;
-  box-shadow: 0 0 0 2px white;
+  box-shadow:
+    0 0 0 2px white,
+    0 0 0 var(--ring, 0) var(--thumb);
+}
+
+.range-input:focus-visible {
+  --ring: 5px;
+
+  outline: none !important;
 }

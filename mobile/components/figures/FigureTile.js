@@ -4,7 +4,7 @@ import Text from '../Text';
 import { FIGURES, NO_DATA, writeFigure } from './catalogue';
 
 /** A figure over its name, as a button. A `swatch` colour makes it the key to a part of a bar. */
-export default function FigureTile({ figures, name, swatch, small, onPress, style }) {
+export default function FigureTile({ figures, name, swatch, size = 16, onPress, style }) {
   const value = writeFigure(figures, name);
   const { label } = FIGURES[name];
   return (
@@ -15,7 +15,7 @@ export default function FigureTile({ figures, name, swatch, small, onPress, styl
       onPress={() => onPress(name)}
       style={({ pressed, hovered }) => [styles.tile, (pressed || hovered) && styles.pressed, style]}
     >
-      <Text variant="figure" style={[styles.centred, small && styles.small, value === NO_DATA && styles.unknown]}>
+      <Text variant="figure" style={[styles.centred, { fontSize: size }, value === NO_DATA && styles.unknown]}>
         {value}
       </Text>
       <View style={styles.name}>
@@ -39,7 +39,6 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: colors.wash8 },
   centred: { flexShrink: 1, textAlign: 'center' },
-  small: { fontSize: 16 },
   unknown: { color: colors.secondary, fontWeight: '500' },
   name: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5 },
   swatch: { width: 10, height: 10, borderRadius: 3 },

@@ -30,7 +30,7 @@ function ShiftFigures({ figures, sideBySide }) {
       )}
       <View style={[styles.figures, sideBySide && styles.row]}>
         <View style={panel}>
-          {HEADLINE.map((name) => tile(name))}
+          {HEADLINE.map((name) => tile(name, { size: sideBySide ? 28 : 18 }))}
           <View style={styles.split}>
             {states
               .filter(({ figure }) => figures[figure] > 0)
@@ -38,9 +38,9 @@ function ShiftFigures({ figures, sideBySide }) {
                 <View key={figure} style={[styles.part, fill, { flexGrow: figures[figure] }]} />
               ))}
           </View>
-          {states.map(({ figure, fill }) => tile(figure, { small: true, swatch: fill }))}
+          {states.map(({ figure, fill }) => tile(figure, { swatch: fill }))}
         </View>
-        <View style={panel}>{[...WORK, ...PLACE].map((name) => tile(name, { small: true }))}</View>
+        <View style={panel}>{[...WORK, ...PLACE].map((name) => tile(name))}</View>
       </View>
       <Text variant="caption" style={styles.hint}>
         Select a figure to see how it is worked out.

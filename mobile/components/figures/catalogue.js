@@ -9,6 +9,10 @@ function percent(share) {
   return share < 1 && share >= 0.995 ? '>99%' : `${Math.round(share * 100)}%`;
 }
 
+/** Sums over many shifts are written in hours alone, which keeps them on one line. */
+const duration = (seconds) =>
+  seconds <= 12 * 3600 ? formatDuration(seconds) : `${formatCount(Math.round(seconds / 360) / 10)} h`;
+
 const rate = (value) => (value > 0 && value < 0.05 ? '<0.1' : value.toFixed(1));
 const noLocation = () => 'No location was received, so this is unknown. It does not mean that the officer stood still.';
 const tooShort = () => 'There are under 5 minutes of shift time, which is too little for an hourly rate.';
@@ -27,7 +31,7 @@ export const FIGURES = {
   },
   active_s: {
     label: 'Active time',
-    write: formatDuration,
+    write: duration,
     method: 'Time spent moving, plus any other time within 2 minutes of a lookup or violation.',
     parts: ['moving_s', 'duration_s', 'no_signal_s'],
     whyUnknown: noLocation,
@@ -41,7 +45,7 @@ export const FIGURES = {
   },
   duration_s: {
     label: 'On shift',
-    write: formatDuration,
+    write: duration,
     method: 'From the start of a shift to its end, or to now while it is open. A shift ends by itself after 12 hours.',
     parts: ['moving_s', 'stationary_s', 'no_signal_s'],
   },
@@ -75,7 +79,7 @@ export const FIGURES = {
   },
   in_lot_s: {
     label: 'Time in lot',
-    write: formatDuration,
+    write: duration,
     method: 'Time inside the lot’s outline or at its edge. Time with no signal counts as neither inside nor outside.',
     parts: ['duration_s', 'no_signal_s'],
     whyUnknown: noOutline,
@@ -98,19 +102,19 @@ export const FIGURES = {
   },
   moving_s: {
     label: 'Moving',
-    write: formatDuration,
+    write: duration,
     method: 'Time when the route was getting somewhere. A slow walk counts, and GPS drift does not.',
     whyUnknown: noLocation,
   },
   stationary_s: {
     label: 'Stationary',
-    write: formatDuration,
+    write: duration,
     method: 'Time in one place with a signal. It includes looking up plates and writing tickets.',
     whyUnknown: noLocation,
   },
   no_signal_s: {
     label: 'No signal',
-    write: formatDuration,
+    write: duration,
     method: 'Silences of over 5 minutes. What the officer did then is unknown, so it is never counted as idle.',
   },
   issued: { label: 'Issued', write: formatCount },

@@ -3,8 +3,8 @@ import { colors } from '../../theme';
 import { Pin } from '../map';
 
 /** Officers too close together to tell apart. Its caption keeps those who need a look from hiding in a crowd. */
-function GroupPin({ id, position, count, late, outside, onPress }) {
-  const note = (outside > 0 && `${outside} outside`) || (late > 0 && `${late} late`) || undefined;
+function GroupPin({ id, position, count, stale, outside, onPress }) {
+  const note = (outside > 0 && `${outside} outside`) || (stale > 0 && `${stale} stale`) || undefined;
   return (
     <Pin
       position={position}

@@ -5,8 +5,8 @@ import GroupPin from './GroupPin';
 import OfficerPin from './OfficerPin';
 import { ageOf } from './officerStatus';
 
-/** A small team is told apart until its pins touch. A crowd gets more room, which bounds the number of pins. */
-const ROOM = { few: { width: 36, height: 36 }, many: { width: 84, height: 84 } };
+/** A small team is told apart until one pin would hide another. A crowd gets more room, which bounds the number of pins. */
+const ROOM = { few: { width: 20, height: 20 }, many: { width: 84, height: 84 } };
 const CROWD = 60;
 
 export default function OfficerPins({ officers, now, onOfficerPress, onGroupPress }) {
@@ -38,7 +38,7 @@ export default function OfficerPins({ officers, now, onOfficerPress, onGroupPres
         id={officer.shift_id}
         position={position}
         count={items.length}
-        late={items.filter((item) => freshnessOf(item.position, now) !== 'green').length}
+        stale={items.filter((item) => freshnessOf(item.position, now) !== 'green').length}
         outside={items.filter((item) => item.outside_lot).length}
         onPress={pressGroup}
       />

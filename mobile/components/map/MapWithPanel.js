@@ -57,7 +57,7 @@ export default function MapWithPanel({ name, open, onOpenChange, renderMap, chil
       {/* The map waits for the card's size, or it would frame its contents behind the card. */}
       {height > 0 && pinned > 0 && renderMap(insets)}
       <View style={[styles.card, { bottom: floor }, open ? { top: top + space.sm } : { height: closed || undefined }]}>
-        <View onLayout={({ nativeEvent }) => setPinned(nativeEvent.layout.height)}>
+        <View onLayout={({ nativeEvent }) => open || setPinned(nativeEvent.layout.height)}>
           <View style={styles.heading} {...swipe.panHandlers}>
             <View style={styles.fill}>{heading}</View>
             <IconButton
@@ -69,7 +69,7 @@ export default function MapWithPanel({ name, open, onOpenChange, renderMap, chil
             />
           </View>
           {summary}
-          {controls}
+          {!open && controls}
         </View>
         <View style={styles.list}>
           {open && filters}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
+import { formatCount } from '../../utils/format';
 import Button from '../Button';
 import Card from '../Card';
 import { FIGURES, NO_DATA } from '../figures/catalogue';
@@ -10,7 +11,17 @@ import BarChart from './BarChart';
 import { axisTop } from './bars';
 
 /** The units that an axis may count in, largest first. */
-const AXIS_UNITS = { active_s: [3600, 60], distance_m: [1000, 1] };
+const AXIS_UNITS = {
+  active_s: [
+    { size: 3600, name: ' h' },
+    { size: 60, name: ' min' },
+  ],
+  distance_m: [
+    { size: 1000, name: ' km' },
+    { size: 1, name: ' m' },
+  ],
+};
+const COUNTED = [{ size: 1, name: '' }];
 
 /** A chart with one bar read out in words. The arrows reach the bars that are too thin for a thumb. */
 export default function ChartCard({ unit, bars, measure, onOpen, style }) {
@@ -24,8 +35,8 @@ export default function ChartCard({ unit, bars, measure, onOpen, style }) {
       bars.findIndex((bar) => bar.worked && (bar.value ?? 0) === tallest),
     );
   const bar = bars[chosen];
-  const axisUnits = AXIS_UNITS[measure] ?? [1];
-  const top = axisTop(tallest, axisUnits.find((size) => size <= tallest) ?? axisUnits.at(-1));
+  const axisUnits = AXIS_UNITS[measure] ?? COUNTED;
+  const axis = axisUnits.find(({ size }) => size <= tallest) ?? axisUnits.at(-1);
 
   function describe({ worked, value }) {
     if (!worked) return 'No shifts';
@@ -57,8 +68,8 @@ export default function ChartCard({ unit, bars, measure, onOpen, style }) {
       <BarChart
         label={`${label} by ${unit}`}
         bars={bars}
-        top={top}
-        write={write}
+        top={axisTop(tallest, axis.size)}
+        write={(level) => formatCount(level / axis.size) + axis.name}
         describe={describe}
         chosen={chosen}
         onChoose={setPicked}

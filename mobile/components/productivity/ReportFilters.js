@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   filters: { gap: space.sm },
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   period: { flexGrow: 1, flexBasis: 260 },
-  field: { flexGrow: 1, flexBasis: 136 },
+  field: { flexGrow: 1, flexBasis: 150 },
 });

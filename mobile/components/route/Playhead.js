@@ -21,7 +21,7 @@ export default function Playhead({ shape, at, name }) {
         caption={silent ? 'No signal' : undefined}
         size={name ? 36 : 22}
         color={silent ? colors.markerGrey : colors.brand}
-        layer={replaying ? 3 : 1}
+        layer={replaying ? 4 : 2}
       />
     </>
   );

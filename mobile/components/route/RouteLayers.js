@@ -61,7 +61,7 @@ function RouteLayers({ route, shape, showsMissed, faded, onViolationPress }) {
             text={order}
             size={28}
             color={violation.status === 'void' ? colors.markerGrey : colors.danger}
-            layer={2}
+            layer={3}
             onPress={onViolationPress && (() => onViolationPress(violation))}
           />
         ))}

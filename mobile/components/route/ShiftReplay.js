@@ -63,5 +63,5 @@ export default function ShiftReplay({ route, picker, notice, footer }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.md, padding: space.md },
+  header: { gap: space.md, padding: space.md, paddingTop: space.xs },
 });

@@ -2,12 +2,14 @@ import { memo } from 'react';
 import { Polyline, useMap } from 'react-leaflet';
 import { colors } from '../../theme';
 
-const PANE_ORDER = { lines: 410, raisedLines: 420 };
+const PANES = {
+  lines: { zIndex: 410 },
+  // Composited apart, so that a line which changes every frame never repaints a whole shift's route.
+  raisedLines: { zIndex: 420, willChange: 'transform' },
+};
 
-/** Each pane is composited apart, so a line that changes every frame never repaints a whole shift's route. */
 function paneOf(map, name) {
-  if (!map.getPane(name))
-    Object.assign(map.createPane(name).style, { zIndex: PANE_ORDER[name], willChange: 'transform' });
+  if (!map.getPane(name)) Object.assign(map.createPane(name).style, PANES[name]);
   return name;
 }
 

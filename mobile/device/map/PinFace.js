@@ -4,11 +4,11 @@ import { colors, radii, shadows, type } from '../../theme';
 
 const CAPTION_HEIGHT = 20;
 
-/** What a pin looks like on every platform: a disc, a caption under it, or both. Its middle is the pin's position. */
+/** What a pin looks like on every platform: a disc on its position with a caption under it, or a caption alone above it. */
 function PinFace({ text, caption, size, color = colors.brand, ink = colors.white, rim = colors.white, badge }) {
   const disc = { width: size, height: size, backgroundColor: color, borderColor: rim };
   return (
-    <View collapsable={false} style={[styles.face, size > 0 && caption && styles.balanced]}>
+    <View collapsable={false} style={[styles.face, size === 0 ? styles.lifted : caption && styles.balanced]}>
       {size > 0 && (
         <View style={[styles.disc, disc]}>
           <Text allowFontScaling={false} style={[styles.text, { color: ink, fontSize: Math.max(12, size / 3) }]}>
@@ -33,6 +33,7 @@ export default memo(PinFace);
 const styles = StyleSheet.create({
   face: { alignItems: 'center', padding: 4, pointerEvents: 'none' },
   balanced: { paddingTop: 4 + CAPTION_HEIGHT },
+  lifted: { paddingBottom: 10 + CAPTION_HEIGHT },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, borderWidth: 2, ...shadows.soft },
   text: { ...type.caption, fontWeight: '700' },
   badge: {

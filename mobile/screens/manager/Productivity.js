@@ -4,7 +4,7 @@ import DataList from '../../components/DataList';
 import ShiftFigures from '../../components/figures/ShiftFigures';
 import Charts from '../../components/productivity/Charts';
 import ExportDialog from '../../components/productivity/ExportDialog';
-import { figureColumns, figureLines } from '../../components/productivity/figureRows';
+import { figureLines, useFigureColumns } from '../../components/productivity/figureRows';
 import { rangeFrom } from '../../components/productivity/ranges';
 import ReportFilters from '../../components/productivity/ReportFilters';
 import RowTitle from '../../components/productivity/RowTitle';
@@ -42,6 +42,7 @@ export default function Productivity({ navigation, route: { params = {} } }) {
   const filters = { ...rangeFrom(params, today), lot_id: params.lot_id, officer_id: params.officer_id };
   const query = useProductivityQuery(filters);
   const report = query.currentData;
+  const figureColumns = useFigureColumns((row) => row);
   const grouping = params.by === 'lot' ? GROUPINGS.lot : GROUPINGS.officer;
 
   const openShifts = (narrowing) => navigation.navigate('ProductivityShifts', { ...filters, ...narrowing });
@@ -73,7 +74,7 @@ export default function Productivity({ navigation, route: { params = {} } }) {
         items={report?.[grouping.list] ?? []}
         keyOf={(row) => row[grouping.id]}
         row={(row) => ({ title: titleOf(row), subtitle: figureLines(row) })}
-        columns={[{ title: grouping.title, flex: 2.4, render: titleOf }, ...figureColumns((row) => row)]}
+        columns={[{ title: grouping.title, flex: 2.4, render: titleOf }, ...figureColumns]}
         onPress={(row) => openShifts({ [grouping.id]: row[grouping.id] })}
         header={header}
         empty={NO_SHIFTS}

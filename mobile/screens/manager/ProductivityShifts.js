@@ -1,6 +1,6 @@
 import DataList from '../../components/DataList';
 import ShiftFigures from '../../components/figures/ShiftFigures';
-import { figureColumns, figureLines } from '../../components/productivity/figureRows';
+import { figureLines, useFigureColumns } from '../../components/productivity/figureRows';
 import { rangeFrom, writeRange } from '../../components/productivity/ranges';
 import RowTitle from '../../components/productivity/RowTitle';
 import Screen from '../../components/Screen';
@@ -20,6 +20,7 @@ export default function ProductivityShifts({ navigation, route: { params = {} } 
   const filters = { ...rangeFrom(params, today), lot_id, officer_id };
   const query = useShiftsInfiniteQuery(filters);
   const report = useProductivityQuery(filters).currentData;
+  const figureColumns = useFigureColumns((shift) => shift.figures);
   const names = [officer_id && report?.items[0]?.full_name, lot_id && report?.lots[0]?.name].filter(Boolean);
 
   function titleOf(shift) {
@@ -42,7 +43,7 @@ export default function ProductivityShifts({ navigation, route: { params = {} } 
       <DataList
         query={query}
         row={(shift) => ({ title: titleOf(shift), subtitle: figureLines(shift.figures) })}
-        columns={[{ title: 'Shift', flex: 2.4, render: titleOf }, ...figureColumns((shift) => shift.figures)]}
+        columns={[{ title: 'Shift', flex: 2.4, render: titleOf }, ...figureColumns]}
         onPress={(shift) => navigation.navigate('OfficerDetail', { officer_id: shift.officer_id, shift_id: shift.id })}
         header={header}
         empty={{ icon: 'walk-outline', title: 'No shifts in this period', message: 'Go back to choose other dates.' }}
