@@ -1,0 +1,62 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { shiftsWithFigures, staleOnly } from '../shifts/figureQueries.js';
+import { matching } from '../shifts/queries.js';
+import { refreshFigures } from '../shifts/storedFigures.js';
+import { startReport } from './report.js';
+
+const SHIFTS_A_READ = 100;
+const REFRESH_BUDGET_MS = 1500;
+const MOST_REFRESHED = 500;
+
+/**
+ * Brings the figures that a report needs up to date, finished shifts first. A city's worth of open shifts would take
+ * too long, so those that it does not reach are read as the background work last left them.
+ */
+async function refreshWhatFits(context, operatorId, filter) {
+  const stale = await staleOnly(matching(shiftsWithFigures(context.db, operatorId), filter))
+    .clearSelect()
+    .select(['shifts.operator_id', 'shifts.id'])
+    .orderBy((shift) => shift('ended_at', 'is', null))
+    .orderBy((shift) => shift.fn.coalesce('computed_at', 'started_at'))
+    .limit(MOST_REFRESHED)
+    .execute();
+  const deadline = performance.now() + REFRESH_BUDGET_MS;
+  for (const shift of stale) {
+    if (performance.now() > deadline) return;
+    await refreshFigures(context, shift);
+  }
+}
+
+/** The shifts that match, oldest first, with their stored figures. Other requests are served between pages. */
+export async function* shiftsOfReport(context, operatorId, filter) {
+  await refreshWhatFits(context, operatorId, filter);
+  for (let last; ; await nextTurn()) {
+    const page = await matching(shiftsWithFigures(context.db, operatorId), {
+      ...filter,
+      from: last ? null : filter.from,
+    })
+      .select('hours')
+      .$if(Boolean(last), (rest) =>
+        rest.where(({ eb, refTuple, tuple }) =>
+          eb(refTuple('shifts.started_at', 'shifts.id'), '>', tuple(last.started_at, last.id)),
+        ),
+      )
+      .orderBy('shifts.started_at')
+      .orderBy('shifts.id')
+      .limit(SHIFTS_A_READ)
+      .execute();
+    for (const shift of page) {
+      const { tallies, hours } = shift.tallies ? shift : await refreshFigures(context, shift);
+      yield { ...shift, tallies: JSON.parse(tallies), hours: JSON.parse(hours) };
+    }
+    if (page.length < SHIFTS_A_READ) return;
+    last = page.at(-1);
+  }
+}
+
+/** `filter` is `{from, to, officer_id, lot_id}`, with instants in UTC. */
+export async function productivityReport(context, operator, filter) {
+  const report = startReport(operator.timezone);
+  for await (const shift of shiftsOfReport(context, operator.id, filter)) report.add(shift);
+  return { from: filter.from, to: filter.to, timezone: operator.timezone, ...report.finish() };
+}

@@ -1,0 +1,69 @@
+import { sql } from 'kysely';
+
+/** Every change to a shift's records moves its revision on, which the live map and the stored figures follow. */
+export const CHANGED = { revision: sql`revision + 1`, is_stale: 1 };
+
+const ofOperator = (query, operatorId) => query.where('shifts.operator_id', '=', operatorId);
+
+export const findShift = (db, operatorId, id) =>
+  ofOperator(db.selectFrom('shifts'), operatorId).selectAll().where('id', '=', id).executeTakeFirst();
+
+/** Marks a shift as changed and gives it. Inside a transaction this also holds off other writers to it. */
+export const touchShift = (db, operatorId, id, changes) =>
+  ofOperator(db.updateTable('shifts'), operatorId)
+    .set({ ...CHANGED, ...changes })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+
+/** Gives nothing if the id is taken or the officer has an open shift. */
+export const insertShift = (db, shift) =>
+  db
+    .insertInto('shifts')
+    .values(shift)
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+
+const ofOfficer = (db, operatorId, officerId) =>
+  ofOperator(db.selectFrom('shifts'), operatorId).selectAll().where('officer_id', '=', officerId);
+
+export const findOpenShift = (db, operatorId, officerId) =>
+  ofOfficer(db, operatorId, officerId).where('ended_at', 'is', null).executeTakeFirst();
+
+export const findShiftBefore = (db, operatorId, officerId, instant) =>
+  ofOfficer(db, operatorId, officerId)
+    .where('started_at', '<=', instant)
+    .orderBy('started_at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+export const findShiftAfter = (db, operatorId, officerId, instant) =>
+  ofOfficer(db, operatorId, officerId)
+    .where('started_at', '>', instant)
+    .orderBy('started_at')
+    .limit(1)
+    .executeTakeFirst();
+
+export const listOpenSince = (db, instant, limit) =>
+  db
+    .selectFrom('shifts')
+    .selectAll()
+    .where('ended_at', 'is', null)
+    .where('started_at', '<=', instant)
+    .limit(limit)
+    .execute();
+
+export const namedShifts = (db, operatorId) =>
+  ofOperator(db.selectFrom('shifts'), operatorId)
+    .innerJoin('users', 'users.id', 'shifts.officer_id')
+    .innerJoin('lots', 'lots.id', 'shifts.lot_id')
+    .select(['users.full_name', 'lots.name as lot_name']);
+
+/** Narrows a query of shifts to those that started from `from` and before `to`, by an officer or in a lot. */
+export const matching = (query, { officer_id, lot_id, from, to }) =>
+  query
+    .$if(Boolean(officer_id), (some) => some.where('shifts.officer_id', '=', officer_id))
+    .$if(Boolean(lot_id), (some) => some.where('shifts.lot_id', '=', lot_id))
+    .$if(Boolean(from), (some) => some.where('shifts.started_at', '>=', from))
+    .$if(Boolean(to), (some) => some.where('shifts.started_at', '<', to));
