@@ -54,8 +54,7 @@ export default function MapWithPanel({ name, open, onOpenChange, renderMap, chil
 
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      {/* The map waits for the card's size, or it would frame its contents behind the card. */}
-      {height > 0 && pinned > 0 && renderMap(insets)}
+      {renderMap(insets)}
       <View style={[styles.card, { bottom: floor }, open ? { top: top + space.sm } : { height: closed || undefined }]}>
         <View onLayout={({ nativeEvent }) => open || setPinned(nativeEvent.layout.height)}>
           <View style={styles.heading} {...swipe.panHandlers}>
