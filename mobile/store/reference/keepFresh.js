@@ -8,7 +8,7 @@ const EVERY_MS = 60_000;
  * Dispatches `refresh()` now, each minute while online, when the link or the app comes back, and whenever
  * one of the selectors in `triggers` gives something new. Returns the function that stops it.
  */
-export function keepFresh(store, refresh, triggers) {
+export function keepFresh(store, refresh, triggers = []) {
   const run = () => store.dispatch(refresh());
   const runIfOnline = () => selectIsOffline(store.getState()) || run();
   const timer = setInterval(() => AppState.currentState === 'background' || runIfOnline(), EVERY_MS);
