@@ -13,8 +13,8 @@ const NO_INSETS = { top: 0, bottom: 0 };
 
 /**
  * A map that fills its parent, with Area, Line and Pin layers as children. It frames the positions in `fit` when there
- * first are some and whenever `fitKey` or the bottom inset changes, and otherwise stays where the user put it. `insets` are the heights
- * that bars cover. The ref has `fitTo(positions)`.
+ * first are some and whenever `fitKey` changes, and otherwise stays where the user put it. `insets` are the heights
+ * that bars cover; `provisional` ones frame it again once they are final. The ref has `fitTo(positions)`.
  */
 export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_INSETS, onPress, style, children }) {
   const operator = useSelector(selectOperator);
@@ -30,7 +30,7 @@ export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_IN
 
   useImperativeHandle(ref, () => ({ fitTo }));
   const frame = useEffectEvent(() => fitTo(fit, false));
-  useEffect(() => frame(), [ready, canFit, fitKey, insets.bottom]);
+  useEffect(() => frame(), [ready, canFit, fitKey, insets.provisional]);
 
   if (!canDrawMap()) {
     return (

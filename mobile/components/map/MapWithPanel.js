@@ -23,7 +23,11 @@ export default function MapWithPanel({ name, open, onOpenChange, renderMap, chil
   const [pinned, setPinned] = useState(0);
   const floor = bottom + space.sm;
   const closed = pinned + (height - top - floor - pinned - PEEK >= SMALLEST_MAP ? PEEK : 0);
-  const insets = useMemo(() => (isWide ? undefined : { top, bottom: floor + closed }), [isWide, top, floor, closed]);
+  const provisional = height === 0 || pinned === 0;
+  const insets = useMemo(
+    () => (isWide ? undefined : { top, bottom: floor + closed, provisional }),
+    [isWide, top, floor, closed, provisional],
+  );
   const swipe = useMemo(
     () =>
       PanResponder.create({
