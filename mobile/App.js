@@ -1,7 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import CrashBoundary from './components/CrashBoundary';
 import GestureRoot from './navigation/GestureRoot';
 import Root from './navigation/Root';
 import { store } from './store';
@@ -13,7 +14,9 @@ export default function App() {
       <Provider store={store}>
         <SafeAreaProvider>
           <StatusBar style="dark" />
-          <Root />
+          <CrashBoundary frame={SafeAreaView}>
+            <Root />
+          </CrashBoundary>
         </SafeAreaProvider>
       </Provider>
     </GestureRoot>

@@ -41,10 +41,11 @@ export default function TicketPreview({ navigation, route }) {
     );
   }
 
+  // Print lies where Save was, so a second tap on Save cannot skip the printing.
   const footer = (
     <>
-      {ticket.refused ? null : <PrintButtons title="Print" makeDocument={() => ticketDocument(words)} />}
       <Button variant="text" {...next} />
+      {ticket.refused ? null : <PrintButtons title="Print" makeDocument={() => ticketDocument(words)} />}
     </>
   );
 
