@@ -15,7 +15,7 @@ export function followShift(store) {
   const timer = setInterval(() => AppState.currentState === 'background' || steer(), CHECK_EVERY_MS);
   const appState = AppState.addEventListener('change', (state) => state === 'active' && resume());
   const stops = [
-    keepFresh(store, refreshShifts, (state) => selectOpenShift(state)?.id),
+    keepFresh(store, refreshShifts, [(state) => selectOpenShift(state)?.id]),
     watchState(store, (state) => selectShiftRecordedHere(state)?.id, steer),
   ];
   resume();
