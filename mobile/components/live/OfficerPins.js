@@ -1,5 +1,5 @@
 import { freshnessOf } from '@lotwarden/rules/tracking/freshness.js';
-import { useCallback, useEffect, useRef } from 'react';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback';
 import { gather, useMapView } from '../map/gather';
 import GroupPin from './GroupPin';
 import OfficerPin from './OfficerPin';
@@ -15,11 +15,8 @@ export default function OfficerPins({ officers, now, onOfficerPress, onGroupPres
   const groups = gather(located, (officer) => officer.position, useMapView(), room);
 
   // A group's pin is redrawn only when its looks change, so its members are looked up when it is pressed.
-  const latest = useRef(groups);
-  useEffect(() => void (latest.current = groups));
-  const pressGroup = useCallback(
-    (id) => onGroupPress(latest.current.find(({ items }) => items[0].shift_id === id).items),
-    [onGroupPress],
+  const pressGroup = useSteadyCallback((id) =>
+    onGroupPress(groups.find(({ items }) => items[0].shift_id === id).items),
   );
 
   return groups.map(({ position, items }) => {

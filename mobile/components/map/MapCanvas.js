@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import MapSurface, { canDrawMap } from '../../device/map/MapSurface';
 import { boundsOf } from '../../device/map/view';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback';
 import { selectOperator } from '../../store/reference/selectors';
 import { colors } from '../../theme';
 import EmptyState from '../EmptyState';
@@ -27,6 +28,9 @@ export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_IN
   function fitTo(positions, animated = true) {
     if (ready && positions.length > 0) surface.current.show(boundsOf(positions), animated);
   }
+
+  const refit = useSteadyCallback(() => fitTo(fit));
+  const zoomBy = useSteadyCallback((steps) => surface.current.zoomBy(steps));
 
   useImperativeHandle(ref, () => ({ fitTo }));
   const frame = useEffectEvent(() => fitTo(fit, false));
@@ -63,8 +67,8 @@ export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_IN
         bottom={insets.bottom}
         metresPerPoint={view?.metresPerPoint}
         credit={tileUrl ? operator.tile_attribution : null}
-        onFit={canFit ? () => fitTo(fit) : null}
-        onZoom={(steps) => surface.current.zoomBy(steps)}
+        onFit={canFit ? refit : null}
+        onZoom={zoomBy}
       />
     </View>
   );

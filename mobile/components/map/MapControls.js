@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { colors, space } from '../../theme';
@@ -8,7 +9,7 @@ import ScaleBar from './ScaleBar';
 /** Apple and Google put their own marks in the corner of a phone's map, and those must stay in sight. */
 const CLEAR_OF_LOGO = Platform.OS === 'web' ? 0 : 28;
 
-export default function MapControls({ bottom, metresPerPoint, credit, onFit, onZoom }) {
+function MapControls({ bottom, metresPerPoint, credit, onFit, onZoom }) {
   const hasZoomButtons = useIsWide() && Platform.OS === 'web';
   return (
     <View style={[styles.controls, { bottom: bottom + space.md }]}>
@@ -28,6 +29,8 @@ export default function MapControls({ bottom, metresPerPoint, credit, onFit, onZ
     </View>
   );
 }
+
+export default memo(MapControls);
 
 const styles = StyleSheet.create({
   controls: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import RangeInput from '../../device/RangeInput';
 import { useFormat } from '../../hooks/useFormat';
@@ -9,6 +10,10 @@ import Text from '../Text';
 import { stateAt } from './routeShape';
 import TimelineBar from './TimelineBar';
 
+// The controls are drawn on every frame of a replay, and their buttons need not be.
+const PlayButton = memo(IconButton);
+const SpeedButton = memo(Button);
+
 export default function ReplayControls({ route, shape, replay }) {
   const { from, to, at, playing, speed, seek, toggle, nextSpeed } = replay;
   const format = useFormat();
@@ -19,7 +24,7 @@ export default function ReplayControls({ route, shape, replay }) {
   return (
     <View style={styles.controls}>
       <View style={styles.row}>
-        <IconButton
+        <PlayButton
           variant="brand"
           icon={playing ? 'pause' : 'play'}
           label={playing ? 'Pause' : 'Play'}
@@ -33,7 +38,7 @@ export default function ReplayControls({ route, shape, replay }) {
             {state}
           </Text>
         </View>
-        <Button compact variant="text" title={`${speed}×`} aria-label={`Speed: ${speed}×`} onPress={nextSpeed} />
+        <SpeedButton compact variant="text" title={`${speed}×`} aria-label={`Speed: ${speed}×`} onPress={nextSpeed} />
       </View>
       <View style={styles.scrubber}>
         <TimelineBar route={route} from={from} to={to} />

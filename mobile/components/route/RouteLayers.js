@@ -21,7 +21,7 @@ function RouteLayers({ route, shape, showsMissed, faded, onViolationPress }) {
 
   return (
     <>
-      <LotOutlines lots={lots} filled={!showsMissed} />
+      <LotOutlines lots={lots} filled={shape.runs.length === 0} />
       {showsMissed && <Area geometry={route.missed} color={colors.markerAmber} outlined={false} />}
       {shape.gaps.map((points) => (
         <Line key={points[0].time} testID="route-silence" points={points} color={colors.markerGrey} width={2} dashed />

@@ -4,7 +4,7 @@ import { colors } from '../../theme';
 import { STATES } from '../figures/states';
 
 /** A slider's thumb stops half its width short of each end, and the bar must line up with it. */
-export const THUMB_RADIUS = 12;
+const THUMB_RADIUS = 12;
 
 /** A shift from left to right: moving, stationary and no signal, with a tick over each violation. */
 function TimelineBar({ route: { timeline, violations }, from, to }) {

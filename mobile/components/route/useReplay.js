@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback';
 
-export const SPEEDS = [10, 60, 300, 1200];
+const SPEEDS = [10, 60, 300, 1200];
 /** A tab that was hidden gets no frames, and must not leap ahead when it comes back. */
 const LONGEST_FRAME_MS = 250;
 
@@ -30,11 +31,11 @@ export function useReplay(from, to) {
     setAt(time);
   }, []);
 
-  function toggle() {
+  const toggle = useSteadyCallback(() => {
     if (!playing && (at === null || at >= to)) setAt(from);
     setWanted(!playing);
-  }
+  });
 
-  const nextSpeed = () => setSpeed(SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length]);
+  const nextSpeed = useSteadyCallback(() => setSpeed(SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length]));
   return { from, to, at, playing, speed, seek, toggle, nextSpeed };
 }

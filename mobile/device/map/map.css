@@ -9,6 +9,7 @@
   align-items: center;
   justify-content: center;
   border-radius: 50%;
+  contain: layout size;
 }
 
 .leaflet-container .map-pin:focus-visible {
