@@ -65,8 +65,8 @@ test('tickets made offline in two tabs outlast reloads, print, and sync once', a
   }
 
   await page.goto('/app/queue');
-  await see(page, /Ticket T-.*ABC123/);
-  await see(page, /Ticket T-.*XYZ789/);
+  await see(page, 'Ticket for ABC123');
+  await see(page, 'Ticket for XYZ789');
   await checkScreen(page, 'queue');
   await page.context().setOffline(false);
   await see(page, 'Everything is sent');

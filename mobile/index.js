@@ -1,3 +1,4 @@
+import './utils/zodWithoutEval';
 import './trackingTask';
 import { registerRootComponent } from 'expo';
 import App from './App';

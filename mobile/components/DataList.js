@@ -2,6 +2,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useContentStyle } from '../hooks/useContentStyle';
 import { useIsWide } from '../hooks/useIsWide';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { useRefetchOnReturn } from '../hooks/useRefetchOnReturn';
 import { radii, space } from '../theme';
 import Button from './Button';
 import EmptyState from './EmptyState';
@@ -18,6 +19,7 @@ export default function DataList({ items, query, keyOf = (item) => item.id, row,
   const asTable = useIsWide() && Boolean(columns);
   const contentStyle = useContentStyle(asTable);
   const refreshControl = usePullToRefresh(query?.refetch);
+  useRefetchOnReturn(query);
   // While new filters load, or after they failed, the rows of the old filters would mislead.
   const rows = items ?? itemsOf(query && 'currentData' in query ? query.currentData : query?.data) ?? [];
   const loadMore = () => query?.hasNextPage && !query.isFetching && query.fetchNextPage();

@@ -24,7 +24,8 @@ export default function Screen({ title, action, footer, ...body }) {
   const { screen, isTab, floor, Notice, measure } = useContext(ScreenContext);
   const inDrawer = isWide && screen.drawer;
   const heading = title ?? screen.title;
-  const onBack = isTab || (isWide && screen.icon) ? undefined : () => navigation.goBack();
+  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('More'));
+  const onBack = isTab || (isWide && screen.icon) ? undefined : goBack;
   const Header = isWide ? PageHeading : FloatingHeader;
 
   function headerAction() {
@@ -61,8 +62,8 @@ export default function Screen({ title, action, footer, ...body }) {
   if (!inDrawer) return page;
   return (
     <View style={styles.fill}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => navigation.goBack()} style={styles.scrim} />
-      <DrawerPanel title={heading} action={action && headerAction()} onClose={() => navigation.goBack()}>
+      <Pressable aria-hidden tabIndex={-1} onPress={goBack} style={styles.scrim} />
+      <DrawerPanel title={heading} action={action && headerAction()} onClose={goBack}>
         {page}
       </DrawerPanel>
     </View>

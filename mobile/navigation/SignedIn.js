@@ -1,7 +1,7 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
 import { screens } from '../areas/screens';
 import { effects } from '../areas/stores';
@@ -12,7 +12,7 @@ import { resumeTicket } from '../store/tickets/resume';
 import { colors } from '../theme';
 import { AllowedScreens } from './AllowedScreens';
 import { signedInLinking } from './linking';
-import { isTab } from './menu';
+import { livesInTabs } from './menu';
 import ScreenFrame from './ScreenFrame';
 import SideRail from './SideRail';
 import Tabs from './Tabs';
@@ -44,8 +44,16 @@ export default function SignedIn({ role }) {
   }, [store]);
 
   const noteTrail = () => setTrail(trailOf(navigation.getRootState()));
-  const openTab = (screen, params) => navigation.navigate('Tabs', { screen, params }, { pop: true });
-  const open = (name) => (isTab(name) ? openTab(name) : navigation.navigate(name, undefined, { pop: true }));
+  const isAmongTabs = (name) => allowed.some((screen) => screen.name === name && livesInTabs(screen));
+
+  function open(name, params) {
+    if (!isAmongTabs(name)) return navigation.navigate(name, params, { pop: true });
+    const showTab = () => navigation.navigate('Tabs', { screen: name, params }, { pop: true });
+    if (Platform.OS !== 'web' || trail.length < 2 || trail[0] === name) return showTab();
+    // As one step, the browser's history would lose the tab that lies under the open screens.
+    navigation.dispatch(StackActions.popToTop());
+    return setTimeout(showTab);
+  }
 
   function resume() {
     noteTrail();
@@ -55,8 +63,7 @@ export default function SignedIn({ role }) {
 
   // Lets any screen name a tab as it names any other route.
   function reachTab({ payload }) {
-    if (isTab(payload?.name) && allowed.some(({ name }) => name === payload.name))
-      openTab(payload.name, payload.params);
+    if (isAmongTabs(payload?.name)) open(payload.name, payload.params);
   }
 
   return (
@@ -77,7 +84,7 @@ export default function SignedIn({ role }) {
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Tabs" component={Tabs} />
               {allowed
-                .filter(({ name }) => !isTab(name))
+                .filter((screen) => !livesInTabs(screen))
                 .map((screen) => (
                   <Stack.Screen
                     key={screen.name}

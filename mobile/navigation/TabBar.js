@@ -7,7 +7,7 @@ import { useIsWide } from '../hooks/useIsWide';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { selectUser } from '../store/session';
 import { colors, shadows, sizes, space } from '../theme';
-import { tabsOf } from './menu';
+import { isTab, tabsOf } from './menu';
 
 const TAB_WIDTH = 72;
 
@@ -18,9 +18,9 @@ export default function TabBar({ state, navigation, insets }) {
   const { width } = useWindowDimensions();
   const isWide = useIsWide();
   const typing = useKeyboardShown();
-  if (isWide || typing) return null;
-
   const current = state.routes[state.index].name;
+  if (isWide || typing || !isTab(current)) return null;
+
   const tabs = tabsOf(user, current);
   const roomy = Math.min(width - 2 * sizes.tabBarInset, sizes.dialog);
   const barWidth = Math.min(Math.max(roomy, tabs.length * TAB_WIDTH), width - 2 * space.xs);

@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { AllowedScreens } from './AllowedScreens';
-import { isTab } from './menu';
+import { livesInTabs } from './menu';
 import ScreenFrame from './ScreenFrame';
 import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
 export default function Tabs() {
-  const screens = useContext(AllowedScreens).filter(({ name }) => isTab(name));
+  const screens = useContext(AllowedScreens).filter(livesInTabs);
   const home = ['LiveMap', 'Patrol'].find((name) => screens.some((screen) => screen.name === name));
   return (
     <Tab.Navigator

@@ -1,6 +1,6 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { isTab } from './menu';
+import { livesInTabs } from './menu';
 
 const BASE = process.env.EXPO_BASE_URL ?? '';
 
@@ -21,7 +21,7 @@ export const signedInLinking = (screens) =>
   linkingWith({
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: pathsOf(screens.filter(({ name }) => isTab(name))) },
-      ...pathsOf(screens.filter(({ name }) => !isTab(name))),
+      Tabs: { screens: pathsOf(screens.filter(livesInTabs)) },
+      ...pathsOf(screens.filter((screen) => !livesInTabs(screen))),
     },
   });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { hasRole } from '../store/session';
 
 const tab = (name, label, icon) => ({ name, label, icon });
@@ -17,6 +18,9 @@ const MANAGER_TABS = [
 const TAB_NAMES = [...MANAGER_TABS, ...OFFICER_TABS].map(({ name }) => name);
 
 export const isTab = (name) => TAB_NAMES.includes(name);
+
+/** In a browser every screen of the menu is a sibling of the tabs, so that Back retraces each step along the rail. */
+export const livesInTabs = ({ name, icon }) => isTab(name) || (Platform.OS === 'web' && Boolean(icon));
 
 /** The tab bar's tabs. A manager on patrol gets an officer's, and returns through More. */
 export const tabsOf = (user, current) =>

@@ -33,7 +33,7 @@ export const ticketKind = {
   kind: 'ticket',
   order: 20,
   icon: 'receipt-outline',
-  label: ({ request }) => `Ticket ${request.temp_number}, ${vehicleOf(request)}`,
+  label: ({ request }) => `Ticket for ${vehicleOf(request)}\n${request.temp_number}`,
   refusalAdvice: 'This ticket does not count. Take it off the vehicle if you can.',
   provides: ({ request }) => `ticket:${request.client_uuid}`,
   needs: ({ request }) => [`shift:${request.shift_id}`],
