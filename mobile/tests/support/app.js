@@ -48,8 +48,9 @@ export async function renderApp(user) {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
   const { screen, fireEvent } = library;
-  const press = async (name, role = 'button') =>
+  async function press(name, role = 'button') {
     fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  }
   const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
   return { ...library, store: appStore().store, press, type };
 }
