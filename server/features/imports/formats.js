@@ -1,0 +1,87 @@
+import { plateField } from '#rules/schemas/fields.js';
+import { STATES } from '#rules/states.js';
+import { ImportProblem, quoted } from './ImportProblem.js';
+
+const SCIENTIFIC = /^\d([.,]\d+e[+-]?|e\+)\d+$/i;
+const SPREADSHEET_ERROR = /^(#(n\/a|[a-z/0]+[!?])|#{3,})$/i;
+
+function readPlate(cell) {
+  if (SCIENTIFIC.test(cell) || SPREADSHEET_ERROR.test(cell) || /^\d+([.,]0+|,\d{3}(,\d{3})*)$/.test(cell)) {
+    throw new ImportProblem(
+      `a spreadsheet has turned the plate into ${quoted(cell)}. Format the column as text and retype it`,
+    );
+  }
+  const { data, error } = plateField.safeParse(cell);
+  if (error) throw new ImportProblem(`${quoted(cell)} is not a plate, which has 1 to 12 characters`);
+  return data;
+}
+
+/** "Québec", "QUEBEC" and "N.Y." lose their accents, case and punctuation. */
+const lettersOf = (text) =>
+  text
+    .normalize('NFD')
+    .toUpperCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+const STATE_CODES = new Map(STATES.flatMap(({ code, name }) => [code, name].map((text) => [lettersOf(text), code])));
+
+function readState(cell) {
+  const code = STATE_CODES.get(lettersOf(cell));
+  if (!code) throw new ImportProblem(`${quoted(cell)} is not a state. Use a code such as CA, or XX for unknown`);
+  return code;
+}
+
+const textUpTo = (length, name) => (cell) => {
+  if (cell.length > length) throw new ImportProblem(`the ${name} is longer than ${length} characters`);
+  return cell;
+};
+
+const plate = {
+  headings: [
+    'license plate',
+    'plate number',
+    'license plate number',
+    'plate no',
+    'lpn',
+    'tag',
+    'tag number',
+    'license',
+  ],
+  read: readPlate,
+};
+const state = { headings: ['plate state', 'license state', 'state/province', 'province', 'st'], read: readState };
+const end = {
+  headings: [
+    ...['expires_at', 'valid_until', 'valid to', 'valid through', 'expires', 'expires on', 'expiry', 'expiry date'],
+    ...['expiration', 'expiration date', 'end date', 'last day', 'until', 'end', 'ends', 'to'],
+  ],
+  date: 'end',
+  nullable: true,
+};
+
+/* An `optional` column may be missing from a file, and a `nullable` one may have empty cells. */
+
+export const BLOCK_LIST = {
+  columns: {
+    plate,
+    state,
+    reason: { headings: ['note', 'notes', 'comment', 'comments', 'description'], read: textUpTo(200, 'reason') },
+    expires_at: { ...end, optional: true },
+  },
+  toRecord: (row) => row,
+};
+
+export const PERMITS = {
+  columns: {
+    plate,
+    state: { ...state, optional: true, nullable: true },
+    zone: { headings: ['zone code', 'partner zone'], read: textUpTo(40, 'zone'), optional: true, nullable: true },
+    valid_from: { headings: ['start date', 'first day', 'from', 'start', 'starts', 'effective date'], date: 'start' },
+    // Its heading is required, or one that is misspelt would make every permit endless.
+    valid_until: end,
+  },
+  toRecord(row) {
+    if (row.valid_until && row.valid_until <= row.valid_from)
+      throw new ImportProblem('the permit ends before it starts');
+    return row;
+  },
+};
