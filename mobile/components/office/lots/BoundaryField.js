@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { currentPosition } from '../../../device/location';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { colors, radii } from '../../../theme';
+import Banner from '../../Banner';
+import Button from '../../Button';
+import FieldFrame from '../../form/FieldFrame';
+import IconButton from '../../IconButton';
+import { Area, cornersOf, LotOutlines, MapCanvas, Pin } from '../../map';
+import Text from '../../Text';
+import Toolbar from '../Toolbar';
+import CoordinatesDialog from './CoordinatesDialog';
+import { useBoundaryDrawing } from './useBoundaryDrawing';
+
+const NO_POSITION = 'Your position is not available. Allow location for this app, or type the corners.';
+
+/** Draws a GeoJSON polygon. `neighbours` are the other lots, which give bearings on a map without tiles. */
+export default function BoundaryField({ value, onChange, error, neighbours }) {
+  const isWide = useIsWide();
+  const drawing = useBoundaryDrawing(value, onChange);
+  const [typing, setTyping] = useState(false);
+  const [lost, setLost] = useState(false);
+  // The map stays put while corners are tapped in, and moves only to what arrives from elsewhere.
+  const [framed, setFramed] = useState(0);
+  const { corners, selected } = drawing;
+
+  const reframing = (edit) => (input) => {
+    edit(input);
+    setFramed(framed + 1);
+  };
+
+  const fromPosition = (edit) => async () => {
+    const position = await currentPosition({ ask: true });
+    setLost(!position);
+    if (position) reframing(edit)(position);
+  };
+
+  const tool = (title, icon, onPress) => <Button compact variant="secondary" {...{ title, icon, onPress }} />;
+
+  return (
+    <FieldFrame label="Boundary" error={error && !value ? 'Draw the boundary, with three corners or more.' : error}>
+      <Text variant="secondary">
+        {corners.length === 0
+          ? 'Tap the map at each corner in turn, or start from where you stand.'
+          : `Drag a corner to move it. Tap the map to add one after corner ${selected + 1}.`}
+      </Text>
+      <View style={[styles.map, isWide && styles.tall]}>
+        <MapCanvas
+          label="Boundary map"
+          fit={corners.length > 0 ? corners : neighbours.flatMap((lot) => cornersOf(lot.boundary))}
+          fitKey={framed}
+          onPress={drawing.add}
+        >
+          <LotOutlines lots={neighbours} />
+          {corners.length > 1 ? <Area geometry={value} color={colors.headerEnd} /> : null}
+          {corners.map((corner, index) => (
+            <Pin
+              key={index}
+              position={corner}
+              label={`Corner ${index + 1}`}
+              text={String(index + 1)}
+              color={index === selected ? colors.brand : colors.headerEnd}
+              layer={index === selected ? 2 : 1}
+              onPress={() => drawing.select(index)}
+              onDragEnd={(position) => drawing.move(index, position)}
+            />
+          ))}
+        </MapCanvas>
+        <Toolbar style={styles.edits}>
+          {drawing.undo ? (
+            <IconButton variant="floating" icon="arrow-undo" label="Undo" onPress={drawing.undo} />
+          ) : null}
+          {corners.length > 0 ? (
+            <IconButton
+              variant="floating"
+              icon="trash-outline"
+              label={`Remove corner ${selected + 1}`}
+              onPress={drawing.removeSelected}
+            />
+          ) : null}
+        </Toolbar>
+      </View>
+      {lost ? <Banner tone="alert" message={NO_POSITION} /> : null}
+      <Toolbar>
+        {corners.length === 0 ? tool('Square around me', 'scan-outline', fromPosition(drawing.squareAround)) : null}
+        {tool('Corner at my position', 'locate-outline', fromPosition(drawing.add))}
+        {tool('Type or paste', 'create-outline', () => setTyping(true))}
+        {corners.length > 0 ? (
+          <Button compact variant="text" title="Start again" onPress={() => drawing.replace(null)} />
+        ) : null}
+      </Toolbar>
+      {typing ? (
+        <CoordinatesDialog boundary={value} onChange={reframing(drawing.replace)} onClose={() => setTyping(false)} />
+      ) : null}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 300, overflow: 'hidden', borderRadius: radii.card, borderWidth: 1, borderColor: colors.outline },
+  tall: { height: 380 },
+  edits: { position: 'absolute', top: 12, left: 12, zIndex: 1 },
+});

@@ -1,0 +1,54 @@
+import { violationTypeRequest } from '@lotwarden/rules/schemas/lots.js';
+import { formatMoney } from '@lotwarden/rules/money.js';
+import { useState } from 'react';
+import { useRemoveTypeMutation, useSaveTypeMutation } from '../../../store/office/lots';
+import Button from '../../Button';
+import ConfirmDialog from '../../ConfirmDialog';
+import Field from '../../form/Field';
+import SwitchField from '../../form/SwitchField';
+import FormDialog from '../FormDialog';
+import MoneyField from '../MoneyField';
+
+/** Changes `type`, or without one adds a violation type. */
+export default function TypeDialog({ type, onClose }) {
+  const [saveType] = useSaveTypeMutation();
+  const [removeType] = useRemoveTypeMutation();
+  const [removing, setRemoving] = useState(false);
+  const { id, code = '', label = '', fine_cents = null, active = true } = type ?? {};
+
+  return (
+    <FormDialog
+      title={type ? 'Violation type' : 'New violation type'}
+      schema={violationTypeRequest}
+      defaults={{ code, label, fine_cents, active }}
+      saveTitle="Save type"
+      onSave={(values) => saveType({ id, ...values }).unwrap()}
+      onClose={onClose}
+      below={type ? <Button title="Delete type" variant="danger" onPress={() => setRemoving(true)} /> : null}
+    >
+      {(form) => (
+        <>
+          <Field form={form} name="label" label="Name" hint="As printed on the ticket, such as No payment." />
+          <Field form={form} name="code" label="Code" hint="Short, such as NP." autoCapitalize="characters" />
+          <Field
+            form={form}
+            name="fine_cents"
+            as={MoneyField}
+            label="Fine ($)"
+            hint={type && `Now ${formatMoney(fine_cents)}. Tickets already issued keep their fine.`}
+          />
+          {type ? <Field form={form} name="active" as={SwitchField} label="Officers can use it" /> : null}
+          <ConfirmDialog
+            danger
+            visible={removing}
+            title={`Delete ${label}?`}
+            message="If a ticket has this type, it is retired instead: officers can no longer choose it, and its tickets stay as they are."
+            confirmTitle="Delete or retire"
+            onConfirm={() => removeType(id).unwrap().then(onClose)}
+            onClose={() => setRemoving(false)}
+          />
+        </>
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,36 @@
+import { useAllLotsQuery } from '../../../store/office/lots';
+import { useTeamQuery } from '../../../store/office/team';
+import { STATUS_LOOKS } from '../../../utils/statusLooks';
+import DateTimeField from '../../form/DateTimeField';
+import SelectField from '../../form/SelectField';
+import { optionsOf } from '../options';
+
+const STATUSES = ['open', 'disputed', 'paid', 'dismissed', 'void'].map((value) => ({
+  value,
+  label: STATUS_LOOKS[value].label,
+}));
+
+const orAny = (label, options) => [{ value: '', label }, ...options];
+
+export default function FilterFields({ filters, onChange, fieldStyle }) {
+  const { data: lots } = useAllLotsQuery();
+  const { data: team } = useTeamQuery();
+  const bind = (name) => ({
+    value: filters[name] ?? '',
+    onChange: (value) => onChange({ [name]: value || undefined }),
+    style: fieldStyle,
+  });
+  return (
+    <>
+      <SelectField label="Status" options={orAny('Any status', STATUSES)} {...bind('status')} />
+      <SelectField label="Lot" options={orAny('Any lot', optionsOf(lots))} {...bind('lot_id')} />
+      <SelectField
+        label="Officer"
+        options={orAny('Any officer', optionsOf(team, 'full_name'))}
+        {...bind('officer_id')}
+      />
+      <DateTimeField label="From" mode="date" {...bind('from')} />
+      <DateTimeField label="To" mode="date" {...bind('to')} />
+    </>
+  );
+}

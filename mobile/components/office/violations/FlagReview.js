@@ -1,0 +1,35 @@
+import { clearFlagsRequest } from '@lotwarden/rules/schemas/violations.js';
+import { useState } from 'react';
+import { useActOnViolationMutation } from '../../../store/office/violations';
+import Banner from '../../Banner';
+import Button from '../../Button';
+import Section from '../../Section';
+import { FLAGS } from './flags';
+import NoteDialog from './NoteDialog';
+
+export default function FlagReview({ violation: { id, flags } }) {
+  const [act] = useActOnViolationMutation();
+  const [clearing, setClearing] = useState(false);
+  if (flags.length === 0) return null;
+
+  return (
+    <Section title="Needs review">
+      {flags.map((flag) => (
+        <Banner key={flag} tone="alert" icon="flag" {...FLAGS[flag]} />
+      ))}
+      <Button compact variant="secondary" icon="checkmark" title="Mark reviewed" onPress={() => setClearing(true)} />
+      {clearing ? (
+        <NoteDialog
+          title="Mark reviewed"
+          message="This clears the flags. It changes neither the status nor what is owed."
+          name="note"
+          label="Note"
+          schema={clearFlagsRequest}
+          saveTitle="Clear the flags"
+          onSave={(values) => act({ id, action: 'clear-flags', ...values }).unwrap()}
+          onClose={() => setClearing(false)}
+        />
+      ) : null}
+    </Section>
+  );
+}

@@ -1,0 +1,30 @@
+import { formatMoney } from '@lotwarden/rules/money.js';
+import { formatDateTime } from '@lotwarden/rules/time.js';
+import { useTimeZone } from '../../../hooks/useTimeZone';
+import Card from '../../Card';
+import DetailRow from '../../DetailRow';
+
+export default function RecordFacts({ violation }) {
+  const zone = useTimeZone();
+  const when = (instant) => instant && formatDateTime(instant, zone);
+  const { color, make, fine_cents, late_fee_cents } = violation;
+  return (
+    <Card>
+      <DetailRow icon="business-outline" label="Lot" value={violation.lot_name} />
+      <DetailRow icon="person-outline" label="Officer" value={violation.officer_name} />
+      <DetailRow icon="car-outline" label="Vehicle" value={[color, make].filter(Boolean).join(' ')} />
+      <DetailRow icon="time-outline" label="Issued" value={when(violation.issued_at)} />
+      <DetailRow icon="cloud-done-outline" label="Received" value={when(violation.received_at)} />
+      <DetailRow icon="cloud-offline-outline" label="Printed as" value={violation.temp_number} />
+      <DetailRow icon="pricetag-outline" label="Fine" value={formatMoney(fine_cents)} />
+      <DetailRow icon="calendar-outline" label="Pay by" value={when(violation.due_at)} />
+      <DetailRow
+        icon="add-circle-outline"
+        label="Late fee"
+        value={late_fee_cents ? formatMoney(late_fee_cents) : null}
+      />
+      <DetailRow icon="warning-outline" label="Override" value={violation.override_reason} />
+      <DetailRow icon="document-text-outline" label="Notes" value={violation.notes} />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatMoney } from '@lotwarden/rules/money.js';
+import { formatDateTime } from '@lotwarden/rules/time.js';
+import Banner from '../../components/Banner';
+import DataList from '../../components/DataList';
+import { plateOf } from '../../components/office/options';
+import FilterBar from '../../components/office/violations/FilterBar';
+import { isFiltered, queryOf } from '../../components/office/violations/filters';
+import Standing from '../../components/office/violations/Standing';
+import Screen from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useTimeZone } from '../../hooks/useTimeZone';
+import { exportViolations, useViolationListInfiniteQuery } from '../../store/office/violations';
+
+const EMPTY = {
+  icon: 'receipt-outline',
+  title: 'No violations yet',
+  message: 'They appear here as soon as an officer issues one.',
+};
+const NO_MATCH = { icon: 'search-outline', title: 'No violation matches', message: 'Change or clear the filters.' };
+
+const dueOf = (violation) => (violation.amount_due_cents ? formatMoney(violation.amount_due_cents) : '');
+const standing = (violation) => <Standing violation={violation} />;
+
+export default function Violations({ navigation, route }) {
+  const filters = route.params ?? {};
+  const zone = useTimeZone();
+  const query = queryOf(filters, zone);
+  const violations = useViolationListInfiniteQuery(query);
+  const exporting = useAction(() => exportViolations(query));
+  const issued = (violation) => formatDateTime(violation.issued_at, zone);
+
+  return (
+    <Screen layout="fill" action={{ icon: 'download-outline', label: 'Export CSV', onPress: () => exporting.run() }}>
+      <DataList
+        query={violations}
+        header={
+          <>
+            <FilterBar filters={filters} onChange={navigation.setParams} />
+            {exporting.busy ? <Banner icon="download-outline" message="Preparing the file…" /> : null}
+            {exporting.error ? (
+              <Banner tone="error" title="Could not export" message={exporting.error.message} />
+            ) : null}
+          </>
+        }
+        columns={[
+          { title: 'Plate', flex: 1.2, render: plateOf },
+          { title: 'Number', flex: 1.1, render: (violation) => violation.number },
+          { title: 'Issued', flex: 1.7, render: issued },
+          { title: 'Type', flex: 1.4, render: (violation) => violation.type_label },
+          { title: 'Lot', flex: 1.2, render: (violation) => violation.lot_name },
+          { title: 'Officer', flex: 1.2, render: (violation) => violation.officer_name },
+          { title: 'Status', flex: 1.3, render: standing },
+          { title: 'Due', flex: 0.7, align: 'right', render: dueOf },
+        ]}
+        row={(violation) => ({
+          title: plateOf(violation),
+          subtitle: `${violation.type_label} · ${violation.lot_name}\n${violation.number} · ${issued(violation)}`,
+          children: standing(violation),
+          trailing: dueOf(violation),
+        })}
+        onPress={({ id }) => navigation.navigate('ViolationRecord', { id })}
+        empty={isFiltered(filters) ? NO_MATCH : EMPTY}
+      />
+    </Screen>
+  );
+}
