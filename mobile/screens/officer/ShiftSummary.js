@@ -5,7 +5,6 @@ import Card from '../../components/Card';
 import Disc from '../../components/Disc';
 import ShiftFigures from '../../components/figures/ShiftFigures';
 import QueryState from '../../components/QueryState';
-import { hoursOf } from '../../components/route/ShiftPicker';
 import Screen from '../../components/Screen';
 import ShiftEndNotice from '../../components/shift/ShiftEndNotice';
 import SyncNotice from '../../components/shift/SyncNotice';
@@ -30,7 +29,7 @@ export default function ShiftSummary({ navigation, route: { params } }) {
                 <Text variant="title">{shift.ended_at ? 'Shift ended' : 'On shift'}</Text>
                 <Text>{shift.lot_name}</Text>
                 <Text variant="secondary">
-                  {format.date(shift.started_at)} · {hoursOf(shift, format)}
+                  {format.date(shift.started_at)} · {format.hours(shift)}
                 </Text>
               </View>
             </Card>
