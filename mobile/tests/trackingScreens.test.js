@@ -27,12 +27,12 @@ test('Start asks for the foreground and then the background, and says when track
 
 test.each([
   ['approximate', { precise: false }, /Turn on precise location/, false],
-  ['foreground-only', { background: 'denied' }, /It stops if the phone closes the app/, true],
+  ['foreground-only', { background: 'denied' }, /stops if the app closes/, true],
   ['switched-off', { servicesEnabled: false }, /Switch on Location/, false],
 ])('with %s location the shift starts, under a true banner', async (_, location, words, tracking) => {
   const { screen, managerSees } = await startShift(location);
   await screen.findByText(words);
-  await screen.findByRole('button', { name: 'Open Settings' });
+  await screen.findByRole('button', { name: 'Settings' });
   await managerSees(tracking);
   expect(isTracking()).toBe(tracking);
 });
@@ -61,7 +61,7 @@ test('a second device joins the open shift, and records only when asked to', asy
   await officer.post('/shifts', { lot_id: lot.id, tracking: true });
   await restartApp();
   const { screen, press } = await renderApp(officer);
-  await screen.findByText('Not tracking on this device');
+  await screen.findByText('Not tracking here');
   expect(isTracking()).toBe(false);
   await press('Track here');
   await eventually(isTracking);

@@ -16,7 +16,7 @@ export default function LotChoice({ lots, chosen, lastLotId, onChoose }) {
   const first = matching.slice(0, LOTS_SHOWN);
   const shown = chosen && !first.includes(chosen) ? [chosen, ...first] : first;
   return (
-    <Section title="Your lot">
+    <Section title="Choose your lot">
       {lots.length > LOTS_SHOWN ? (
         <TextField label="Find a lot" value={search} onChange={setSearch} autoCorrect={false} />
       ) : null}

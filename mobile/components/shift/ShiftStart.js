@@ -50,7 +50,7 @@ export default function ShiftStart() {
       ) : (
         <>
           <LotChoice lots={lots} chosen={chosen} lastLotId={lastShift?.lot_id} onChoose={setChosenId} />
-          <Banner icon="navigate-outline" title="Tracked on shift, and only then" message={DISCLOSURE} />
+          <Banner icon="navigate-outline" title="Tracked only on shift" message={DISCLOSURE} />
         </>
       )}
     </Screen>

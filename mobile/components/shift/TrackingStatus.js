@@ -32,7 +32,7 @@ export default function TrackingStatus() {
           icon="location-outline"
           {...banner}
           action={banner.action && { title: banner.action, onPress: remedy }}
-          style={shadows.soft}
+          style={styles.banner}
         />
       ) : (
         <TrackingChip state={state} />
@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
     maxWidth: sizes.column,
     alignSelf: 'center',
     paddingTop: space.sm,
-    paddingHorizontal: space.gutter,
+    paddingHorizontal: space.sm,
     pointerEvents: 'box-none',
   },
+  banner: { columnGap: space.sm, paddingHorizontal: space.md, ...shadows.soft },
 });
