@@ -3,7 +3,6 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
 import { createGunzip, createGzip } from 'node:zlib';
 import tar from 'tar-stream';
 
@@ -21,7 +20,10 @@ const MAX_ENTRY_BYTES = 512 * 1024 * 1024;
 export async function writeArchive(file, entries) {
   const draft = path.join(path.dirname(file), `.${randomUUID()}.part`);
   const pack = tar.pack();
-  const add = promisify(pack.entry).bind(pack);
+  const add = (header, bytes) =>
+    new Promise((resolve, reject) => {
+      pack.entry(header, bytes, (error) => (error ? reject(error) : resolve())).on('error', reject);
+    });
   async function fill() {
     for await (const [name, bytes] of entries) await add({ name, mode: 0o600 }, bytes);
     pack.finalize();

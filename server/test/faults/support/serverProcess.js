@@ -8,10 +8,12 @@ export const SECRETS = { SETUP_TOKEN: randomUUID(), PAYMENT_WEBHOOK_SECRET: rand
 export const SERVER_COMMAND = [process.execPath, path.join(ROOT, 'server/index.js')];
 export const NEEDS_POSTGRES = { skip: !findPostgres() && 'PostgreSQL is not installed' };
 
+const folders = [];
+process.once('exit', () => folders.forEach(removeFolder));
+
 export function folderFor(name) {
-  const folder = scratchFolder(name);
-  process.once('exit', () => removeFolder(folder));
-  return folder;
+  folders.push(scratchFolder(name));
+  return folders.at(-1);
 }
 
 export async function postgresFor(t) {

@@ -1,0 +1,39 @@
+import fs from 'node:fs';
+import { createFiles } from '../adapters/files/index.js';
+import { backup } from '../backup/backup.js';
+import { restore } from '../backup/restore.js';
+import { openDatabase } from '../db/index.js';
+import { migrate } from '../db/migrate.js';
+import { passwordLinkFor } from '../features/accounts/index.js';
+import { readSettings } from '../settings.js';
+import { describeTotals, withProgress } from './progress.js';
+
+async function withStores(work) {
+  const settings = readSettings(process.env);
+  const { db } = await openDatabase(settings);
+  try {
+    return await work({ settings, db, files: createFiles(settings), migrate: (name) => migrate(db, name) });
+  } finally {
+    await db.destroy();
+  }
+}
+
+const datedName = () => `lotwarden-${new Date().toISOString().slice(0, 19).replaceAll(':', '-')}.tar.gz`;
+
+export async function runBackup(file = datedName()) {
+  if (fs.existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+  const totals = await withStores((stores) => withProgress('Backing up…', (report) => backup(stores, file, report)));
+  console.log(`Wrote ${describeTotals(totals)} to ${file}.`);
+}
+
+export async function runRestore(file) {
+  if (!fs.existsSync(file)) throw new Error(`There is no file ${file}.`);
+  const totals = await withStores((stores) => withProgress('Restoring…', (report) => restore(stores, file, report)));
+  console.log(`Restored ${describeTotals(totals)}. Start the server with "lotwarden start".`);
+}
+
+export async function runResetPassword(email) {
+  const link = await withStores((stores) => passwordLinkFor(stores, email));
+  if (!link) throw new Error(`No active user has the address ${email}.`);
+  console.log(`Open this link to choose a new password. It works once.\n${link}`);
+}
