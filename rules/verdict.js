@@ -1,9 +1,9 @@
-const MINUTE = 60_000;
+import { DAY, MINUTE } from './time.js';
 
 export const CHECK_KINDS = ['mobile_payment', 'permit'];
 
 /** A driver this late may be walking back or renewing, so the officer is asked to look twice. */
-const JUST_ENDED_MS = { mobile_payment: 15 * MINUTE, permit: 3 * 24 * 60 * MINUTE };
+const JUST_ENDED_MS = { mobile_payment: 15 * MINUTE, permit: 3 * DAY };
 
 const hasEnded = (record, now) => record.valid_until != null && Date.parse(record.valid_until) <= now;
 
@@ -48,12 +48,4 @@ export function judgePlate({ block, checks, remembered = {}, recent_citations = 
   ];
   if (answered.length < CHECK_KINDS.length) return { verdict: 'checking', issue: 'wait', cautions };
   return { verdict: cautions.length > 0 ? 'caution' : 'unpaid', issue: 'allowed', cautions };
-}
-
-/** The characters of `plate`, each marked where a nearly equal plate, `other`, has something else or nothing. */
-export function markDifferences(plate, other) {
-  const [own, theirs] = [[...plate], [...other]];
-  if (own.length === theirs.length) return own.map((character, i) => ({ character, differs: character !== theirs[i] }));
-  const extra = own.length > theirs.length ? own.findIndex((character, i) => character !== theirs[i]) : -1;
-  return own.map((character, i) => ({ character, differs: i === extra }));
 }

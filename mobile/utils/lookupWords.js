@@ -1,11 +1,9 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
-import { formatDate, formatTime } from '@lotwarden/rules/time.js';
+import { DAY, formatDate, formatTime, MINUTE } from '@lotwarden/rules/time.js';
 import { countOf, formatDuration } from './format';
 
 // `context` holds the vehicle (plate, state, lot_id), `now`, and what selectSurroundings gives.
 
-const MINUTE = 60_000;
-const DAY = 24 * 60 * MINUTE;
 const DEFAULT_REPEAT_COUNT = 3;
 const NOUNS = { mobile_payment: 'Payment', permit: 'Permit' };
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { judgePlate, markDifferences } from '../verdict.js';
+import { markDifferences } from '../nearMatch.js';
+import { judgePlate } from '../verdict.js';
 
 const NOW = Date.parse('2027-03-01T12:00:00Z');
 const inMinutes = (minutes) => new Date(NOW + minutes * 60_000).toISOString();

@@ -1,4 +1,4 @@
-import { markDifferences } from '@lotwarden/rules/verdict.js';
+import { markDifferences } from '@lotwarden/rules/nearMatch.js';
 import { StyleSheet, View } from 'react-native';
 import { tones } from '../../theme';
 import Text from '../Text';

@@ -1,4 +1,4 @@
-import { overrideRequest } from '@lotwarden/rules/schemas/violations.js';
+import { overrideRequest } from '@lotwarden/rules/schemas/vehicles.js';
 import { useZodForm } from '../../hooks/useZodForm';
 import Button from '../Button';
 import Dialog from '../Dialog';

@@ -1,4 +1,4 @@
-import { vehicleQuery } from '@lotwarden/rules/schemas/lookup.js';
+import { vehicleQuery } from '@lotwarden/rules/schemas/vehicles.js';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';

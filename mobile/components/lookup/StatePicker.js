@@ -1,4 +1,4 @@
-import { STATES } from '@lotwarden/rules/states.js';
+import { STATE_CODES, STATE_NAMES } from '@lotwarden/rules/states.js';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectRecentStates } from '../../store/lookups/selectors';
@@ -7,12 +7,12 @@ import FieldFrame from '../form/FieldFrame';
 import SelectField from '../form/SelectField';
 import Text from '../Text';
 
-const optionOf = (code) => ({ value: code, label: `${STATES[code]} (${code})`, short: code });
+const optionOf = (code) => ({ value: code, label: `${STATE_NAMES[code]} (${code})`, short: code });
 
 /** Recent states are one tap, and leave the keyboard up. The picker beside them has them all, recent ones first. */
 export default function StatePicker({ value, onChange, error }) {
   const recent = useSelector(selectRecentStates);
-  const options = [...new Set([...recent, ...Object.keys(STATES)])].map(optionOf);
+  const options = [...new Set([...recent, ...STATE_CODES])].map(optionOf);
   const pills = value && !recent.includes(value) ? [...recent.slice(0, 2), value] : recent;
   return (
     <FieldFrame error={error}>
@@ -23,7 +23,7 @@ export default function StatePicker({ value, onChange, error }) {
               <Pressable
                 key={code}
                 role="radio"
-                aria-label={`${STATES[code]} (${code})`}
+                aria-label={`${STATE_NAMES[code]} (${code})`}
                 aria-checked={code === value}
                 onPress={() => onChange(code)}
                 style={({ pressed }) => [styles.pill, pressed && styles.pressed, code === value && styles.chosen]}

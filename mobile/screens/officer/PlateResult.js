@@ -1,4 +1,4 @@
-import { vehicleQuery } from '@lotwarden/rules/schemas/lookup.js';
+import { vehicleQuery } from '@lotwarden/rules/schemas/vehicles.js';
 import EmptyState from '../../components/EmptyState';
 import VehicleResult from '../../components/lookup/VehicleResult';
 import Screen from '../../components/Screen';

@@ -1,11 +1,13 @@
 import { amountDue } from '@lotwarden/rules/amounts.js';
-import { findBlock } from '@lotwarden/rules/blocks.js';
+import { blockAt } from '@lotwarden/rules/blocks.js';
+import { DUPLICATE_WINDOW } from '@lotwarden/rules/statuses.js';
 
 // An answer has the shape of GET /lookup, with `as_of`: when it was true.
 
-const RECENT_MS = 4 * 3_600_000;
-
 const sumDue = (violations, now) => violations.reduce((sum, violation) => sum + amountDue(violation, now), 0);
+
+/** A ticket from this phone owes what was printed on it, until the server says otherwise. */
+const withTerms = (ticket) => ({ late_fee_at: ticket.due_at, paid_cents: 0, ...ticket });
 
 function countByState(violations) {
   const counts = new Map();
@@ -18,7 +20,7 @@ export function answerFromIndex(vehicle, { blocks, violations, partial, as_of, e
   const entries = blocks.filter(({ state }) => state === vehicle.state);
   const own = violations.filter(({ state }) => state === vehicle.state);
   const answer = {
-    block: findBlock({ entries, events, ...vehicle }, now),
+    block: blockAt({ entries, events: events.filter(({ lot_id }) => lot_id === vehicle.lot_id) }, now),
     open_violations: { count: own.length, total_due_cents: sumDue(own, now) },
     other_states: countByState(violations.filter(({ state }) => state !== vehicle.state)),
     recent_citations: own,
@@ -50,13 +52,13 @@ function ticketsMissingFrom({ as_of }, known, tickets, { plate, state }) {
 export function bestAnswer({ phone, server, ...vehicle }, { tickets, officerId }, now) {
   const answer = server ?? phone;
   const known = [...(phone?.recent_citations ?? []), ...(server?.recent_citations ?? [])];
-  const missing = ticketsMissingFrom(answer, known, tickets, vehicle);
+  const missing = ticketsMissingFrom(answer, known, tickets, vehicle).map(withTerms);
   const { count, total_due_cents } = answer.open_violations;
   return {
     ...answer,
     open_violations: { count: count + missing.length, total_due_cents: total_due_cents + sumDue(missing, now) },
     recent_citations: [...answer.recent_citations, ...missing.map((ticket) => ({ ...ticket, officer_id: officerId }))]
-      .filter(({ issued_at }) => now - Date.parse(issued_at) <= RECENT_MS)
+      .filter(({ issued_at }) => now - Date.parse(issued_at) <= DUPLICATE_WINDOW)
       .sort((a, b) => b.issued_at.localeCompare(a.issued_at)),
   };
 }

@@ -27,7 +27,7 @@ export const violationRows = rowFormat({
   late_fee_cents: asIs,
   paid_cents: asIs,
   due_at: instant,
-  disputed_at: instant,
+  late_fee_at: instant,
   // The server sends these for new violations only.
   client_uuid: asIs,
   lot_id: asIs,
