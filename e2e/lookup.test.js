@@ -61,7 +61,7 @@ test('a car with nothing to cite costs the typing and two taps', async () => {
   await checkScreen(page, 'result-paid');
   await button(page, 'Next plate').click();
   await eventually(() => field(page, 'Plate').evaluate((input) => input === document.activeElement && !input.value));
-  await button(page, /^PAID55, CA/).waitFor();
+  await button(page, /^CA PAID55/).waitFor();
   await checkScreen(page, 'patrol');
 });
 

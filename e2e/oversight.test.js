@@ -100,7 +100,7 @@ test('productivity explains a figure, exports CSV and drills down to a replay', 
   const page = await site.signedInPage('desktop', seeded.manager, { at: '/app/productivity' });
   await see(page, 'Active time by hour');
   await checkScreen(page, 'productivity-desktop');
-  await button(page, 'Violations per hour: 8.0').click();
+  await button(page, '8.0 Violations per hour').click();
   await see(page, 'Violations that are not void');
   await button(page, 'Close').click();
 

@@ -91,7 +91,7 @@ test('a permit seen earlier is a hint offline, and not the answer', async () => 
   await see('Permit valid');
   await nextPlate();
   setAirplaneMode(true);
-  await press(/^KEEP77, CA/);
+  await press(/^CA KEEP77/);
   await see(/^Had a permit when checked/);
   await see('Check before citing');
   expect(issueButton()).toBeEnabled();

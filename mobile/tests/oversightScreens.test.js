@@ -21,7 +21,7 @@ test('the live map lists an officer with no location, then follows pushed positi
   const ping = pingAt(10, 10, Date.now() - 11 * 60_000);
   await sendPings(officer, shift, ping);
   expect(await screen.findByLabelText(/^Test Officer, 1\d min ago/)).toHaveProp('coordinate', coordinateOf(ping));
-  expect(screen.getByLabelText('Over 10 min: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 Over 10 min')).toBeOnTheScreen();
 
   await officer.post(`/shifts/${shift.id}/end`, {});
   await screen.findByText('Nobody is on shift');
@@ -36,7 +36,7 @@ test('only Android needs a maps key, and without one it mounts no map and keeps 
   expect(screen.queryAllByTestId('native-map')).toHaveLength(Platform.OS === 'android' ? 0 : 1);
 
   fireEvent.press(screen.getByText('Test Officer'));
-  fireEvent.press(await screen.findByLabelText('Distance: No data'));
+  fireEvent.press(await screen.findByLabelText('No data Distance'));
   await screen.findByText(/does not mean that the officer stood still/);
 });
 
@@ -45,7 +45,7 @@ test('productivity exports CSV and leads to a replay of the pings and violations
   const { runs, violations } = await walkShift(seeded);
   const { screen, press, waitFor } = await renderApp(seeded.manager);
   await press('Figures', 'tab');
-  await screen.findByLabelText('Violations per hour: 8.0');
+  await screen.findByLabelText('8.0 Violations per hour');
   await press('Export CSV');
   await press('Export');
   await waitFor(() => expect(phone.shared).toHaveLength(1));

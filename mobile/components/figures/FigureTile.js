@@ -10,7 +10,7 @@ export default function FigureTile({ figures, name, swatch, size = 16, onPress, 
   return (
     <Pressable
       role="button"
-      aria-label={`${label}: ${value}`}
+      aria-label={`${value} ${label}`}
       accessibilityHint="Explains this figure"
       onPress={() => onPress(name)}
       style={({ pressed, hovered }) => [styles.tile, (pressed || hovered) && styles.pressed, style]}

@@ -26,7 +26,7 @@ export default function GroupCounts({ officers, now, chosen, onChoose }) {
           key={group}
           role="checkbox"
           aria-checked={group === chosen}
-          aria-label={`${label}: ${counts[group]}`}
+          aria-label={`${formatCount(counts[group])} ${label}`}
           onPress={() => onChoose(group === chosen ? undefined : group)}
           style={({ pressed, hovered }) => [
             styles.group,

@@ -22,7 +22,7 @@ export default function RecentLookups({ now }) {
               initials={state}
               title={plate}
               trailing={ago(looked_up_at, now)}
-              aria-label={`${plate}, ${state}, ${ago(looked_up_at, now)}`}
+              aria-label={`${state} ${plate}, ${ago(looked_up_at, now)}`}
               onPress={() => navigation.navigate('PlateResult', { plate, state })}
             />
           ))}
