@@ -1,6 +1,6 @@
-import { STATES } from '@lotwarden/rules/states.js';
+import { STATE_NAMES } from '@lotwarden/rules/states.js';
 
-export const STATE_OPTIONS = STATES.map(({ code, name }) => ({ value: code, label: name }));
+export const STATE_OPTIONS = Object.entries(STATE_NAMES).map(([value, label]) => ({ value, label }));
 
 /** Records as the options of a SelectField or ChoiceField. */
 export const optionsOf = (records = [], label = 'name') =>

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { getDaysInMonth } from 'date-fns';
+import { LAST_INSTANT } from '#rules/schemas/fields.js';
 import { ImportProblem, quoted } from './ImportProblem.js';
 
 const MONTHS = 'january february march april may june july august september october november december'.split(' ');
@@ -67,8 +68,6 @@ function notADate(cell, order) {
   return `${quoted(cell)} is not a date. Write it like 2027-01-31 or 2027-01-31 17:00`;
 }
 
-const LAST_INSTANT = Date.UTC(9999, 11, 31, 23, 59, 59, 999);
-
 /**
  * Reads a date, with or without a time, as an ISO instant. With no offset it is in `timezone`.
  * A bare date is a whole day, so as an `end` it is that day's last instant. So is a plain 00:00, which spreadsheets
@@ -86,5 +85,5 @@ export function readInstant(cell, { timezone, order, end }) {
   else if (end && !clock.some(Boolean)) instant = new TZDate(day[0], day[1], day[2] + 1, timezone) - 1;
   else instant = new TZDate(...day, ...clock, timezone).getTime();
   // Exports write 9999-12-31 for "never", and a five-digit year would sort before every other.
-  return new Date(Math.min(instant, LAST_INSTANT)).toISOString();
+  return new Date(Math.min(instant, Date.parse(LAST_INSTANT))).toISOString();
 }

@@ -1,5 +1,7 @@
-import { plateField } from '#rules/schemas/fields.js';
-import { STATES } from '#rules/states.js';
+import { blockEntryRequest } from '#rules/schemas/blocks.js';
+import * as fields from '#rules/schemas/fields.js';
+import { permitRequest } from '#rules/schemas/partners.js';
+import { stateCode } from '#rules/states.js';
 import { ImportProblem, quoted } from './ImportProblem.js';
 
 const SCIENTIFIC = /^\d([.,]\d+e[+-]?|e\+)\d+$/i;
@@ -11,28 +13,21 @@ function readPlate(cell) {
       `a spreadsheet has turned the plate into ${quoted(cell)}. Format the column as text and retype it`,
     );
   }
-  const { data, error } = plateField.safeParse(cell);
+  const { data, error } = fields.plate.safeParse(cell);
   if (error) throw new ImportProblem(`${quoted(cell)} is not a plate, which has 1 to 12 characters`);
   return data;
 }
 
-/** "Québec", "QUEBEC" and "N.Y." lose their accents, case and punctuation. */
-const lettersOf = (text) =>
-  text
-    .normalize('NFD')
-    .toUpperCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
-const STATE_CODES = new Map(STATES.flatMap(({ code, name }) => [code, name].map((text) => [lettersOf(text), code])));
-
 function readState(cell) {
-  const code = STATE_CODES.get(lettersOf(cell));
+  const code = stateCode(cell);
   if (!code) throw new ImportProblem(`${quoted(cell)} is not a state. Use a code such as CA, or XX for unknown`);
   return code;
 }
 
-const textUpTo = (length, name) => (cell) => {
-  if (cell.length > length) throw new ImportProblem(`the ${name} is longer than ${length} characters`);
-  return cell;
+const readAs = (field, name) => (cell) => {
+  const { data, error } = field.safeParse(cell);
+  if (error) throw new ImportProblem(`the ${name} cannot be used. ${error.issues[0].message.slice(0, -1)}`);
+  return data;
 };
 
 const plate = {
@@ -64,7 +59,10 @@ export const BLOCK_LIST = {
   columns: {
     plate,
     state,
-    reason: { headings: ['note', 'notes', 'comment', 'comments', 'description'], read: textUpTo(200, 'reason') },
+    reason: {
+      headings: ['note', 'notes', 'comment', 'comments', 'description'],
+      read: readAs(blockEntryRequest.shape.reason, 'reason'),
+    },
     expires_at: { ...end, optional: true },
   },
   toRecord: (row) => row,
@@ -74,7 +72,12 @@ export const PERMITS = {
   columns: {
     plate,
     state: { ...state, optional: true, nullable: true },
-    zone: { headings: ['zone code', 'partner zone'], read: textUpTo(40, 'zone'), optional: true, nullable: true },
+    zone: {
+      headings: ['zone code', 'partner zone'],
+      read: readAs(permitRequest.shape.zone, 'zone'),
+      optional: true,
+      nullable: true,
+    },
     valid_from: { headings: ['start date', 'first day', 'from', 'start', 'starts', 'effective date'], date: 'start' },
     // Its heading is required, or one that is misspelt would make every permit endless.
     valid_until: end,

@@ -1,4 +1,4 @@
-import { violationTypeRequest } from '@lotwarden/rules/schemas/lots.js';
+import { typeRequest } from '@lotwarden/rules/schemas/lots.js';
 import { formatMoney } from '@lotwarden/rules/money.js';
 import { useState } from 'react';
 import { useRemoveTypeMutation, useSaveTypeMutation } from '../../../store/office/lots';
@@ -19,7 +19,7 @@ export default function TypeDialog({ type, onClose }) {
   return (
     <FormDialog
       title={type ? 'Violation type' : 'New violation type'}
-      schema={violationTypeRequest}
+      schema={typeRequest}
       defaults={{ code, label, fine_cents, active }}
       saveTitle="Save type"
       onSave={(values) => saveType({ id, ...values }).unwrap()}

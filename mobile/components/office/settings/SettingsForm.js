@@ -1,4 +1,4 @@
-import { operatorChanges } from '@lotwarden/rules/schemas/accounts.js';
+import { operatorChange } from '@lotwarden/rules/schemas/operators.js';
 import { useState } from 'react';
 import { useZodForm } from '../../../hooks/useZodForm';
 import { useSaveSettingsMutation } from '../../../store/office/settings';
@@ -20,7 +20,7 @@ const valuesOf = (operator) => Object.fromEntries(FIELD_NAMES.map((name) => [nam
 export default function SettingsForm({ operator }) {
   const [saveSettings] = useSaveSettingsMutation();
   const [saved, setSaved] = useState(false);
-  const form = useZodForm(operatorChanges, valuesOf(operator), async (values) => {
+  const form = useZodForm(operatorChange, valuesOf(operator), async (values) => {
     // Only what was edited is sent, so that another admin's changes to the rest stand.
     const edited = Object.entries(values).filter(([name]) => dirtyFields[name]);
     const sent = form.getValues();

@@ -1,4 +1,4 @@
-import { userChanges } from '@lotwarden/rules/schemas/accounts.js';
+import { userChange } from '@lotwarden/rules/schemas/accounts.js';
 import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useMakePasswordLinkMutation, useSaveUserMutation } from '../../../store/office/team';
@@ -55,7 +55,7 @@ export default function MemberDialog({ user, onClose }) {
   return (
     <FormDialog
       title={user.full_name}
-      schema={userChanges}
+      schema={userChange}
       defaults={{ role: user.role, lot_ids: user.lot_ids }}
       saveTitle="Save changes"
       onSave={change}

@@ -1,3 +1,4 @@
+import { STATUSES } from '@lotwarden/rules/statuses.js';
 import { useAllLotsQuery } from '../../../store/office/lots';
 import { useTeamQuery } from '../../../store/office/team';
 import { STATUS_LOOKS } from '../../../utils/statusLooks';
@@ -5,7 +6,7 @@ import DateTimeField from '../../form/DateTimeField';
 import SelectField from '../../form/SelectField';
 import { optionsOf } from '../options';
 
-const STATUSES = ['open', 'disputed', 'paid', 'dismissed', 'void'].map((value) => ({
+const STATUS_OPTIONS = STATUSES.map((value) => ({
   value,
   label: STATUS_LOOKS[value].label,
 }));
@@ -22,7 +23,7 @@ export default function FilterFields({ filters, onChange, fieldStyle }) {
   });
   return (
     <>
-      <SelectField label="Status" options={orAny('Any status', STATUSES)} {...bind('status')} />
+      <SelectField label="Status" options={orAny('Any status', STATUS_OPTIONS)} {...bind('status')} />
       <SelectField label="Lot" options={orAny('Any lot', optionsOf(lots))} {...bind('lot_id')} />
       <SelectField
         label="Officer"

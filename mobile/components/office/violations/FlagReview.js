@@ -1,10 +1,11 @@
 import { clearFlagsRequest } from '@lotwarden/rules/schemas/violations.js';
+import { FLAG_LABELS } from '@lotwarden/rules/statuses.js';
 import { useState } from 'react';
 import { useActOnViolationMutation } from '../../../store/office/violations';
 import Banner from '../../Banner';
 import Button from '../../Button';
 import Section from '../../Section';
-import { FLAGS } from './flags';
+import { FLAG_MEANINGS } from './flags';
 import NoteDialog from './NoteDialog';
 
 export default function FlagReview({ violation: { id, flags } }) {
@@ -15,7 +16,7 @@ export default function FlagReview({ violation: { id, flags } }) {
   return (
     <Section title="Needs review">
       {flags.map((flag) => (
-        <Banner key={flag} tone="alert" icon="flag" {...FLAGS[flag]} />
+        <Banner key={flag} tone="alert" icon="flag" title={FLAG_LABELS[flag]} message={FLAG_MEANINGS[flag]} />
       ))}
       <Button compact variant="secondary" icon="checkmark" title="Mark reviewed" onPress={() => setClearing(true)} />
       {clearing ? (

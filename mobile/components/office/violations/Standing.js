@@ -1,8 +1,8 @@
+import { FLAG_LABELS } from '@lotwarden/rules/statuses.js';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../theme';
 import Chip from '../../Chip';
 import StatusChip from '../../StatusChip';
-import { FLAGS } from './flags';
 
 /** A violation's status, and any flags that await review. */
 export default function Standing({ violation }) {
@@ -10,7 +10,7 @@ export default function Standing({ violation }) {
     <View style={styles.chips}>
       <StatusChip status={violation.status} />
       {violation.flags.map((flag) => (
-        <Chip key={flag} tone="error" icon="flag" label={FLAGS[flag].title} />
+        <Chip key={flag} tone="error" icon="flag" label={FLAG_LABELS[flag]} />
       ))}
     </View>
   );
