@@ -1,9 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { toInstant } from '#rules/time.js';
 import { isOutsideLot } from '#rules/tracking/coverage.js';
 import { freshnessOf } from '#rules/tracking/freshness.js';
 import { MAX_SHIFT_MS } from '#rules/tracking/shiftTime.js';
 import { namedShifts } from '../shifts/queries.js';
-import { iso, presentShift } from '../shifts/shift.js';
+import { presentShift } from '../shifts/shift.js';
 import { listBoundaries, listRevisions, withNewestPing } from './queries.js';
 
 const MARKERS_A_READ = 200;
@@ -21,7 +22,7 @@ function markerOf(row, boundary, now) {
 
 /** The operator's open shifts, as a map from id to revision. */
 export async function openRevisions({ db, now }, operatorId) {
-  const rows = await listRevisions(db, operatorId, iso(now() - MAX_SHIFT_MS));
+  const rows = await listRevisions(db, operatorId, toInstant(now() - MAX_SHIFT_MS));
   return new Map(rows.map(({ id, revision }) => [id, revision]));
 }
 
@@ -31,7 +32,7 @@ export async function markersOf({ db, now }, operatorId, shiftIds) {
     if (from > 0) await nextTurn();
     const rows = await withNewestPing(namedShifts(db, operatorId), shiftIds.slice(from, from + MARKERS_A_READ));
     const lots = await listBoundaries(db, operatorId, [...new Set(rows.map((row) => row.lot_id))]);
-    const boundaries = new Map(lots.map(({ id, boundary }) => [id, JSON.parse(boundary)]));
+    const boundaries = new Map(lots.map(({ id, boundary }) => [id, boundary]));
     markers.push(...rows.map((row) => markerOf(row, boundaries.get(row.lot_id), now())));
   }
   return markers;

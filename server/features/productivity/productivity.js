@@ -1,11 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { shiftsWithFigures, staleOnly } from '../shifts/figureQueries.js';
 import { matching } from '../shifts/queries.js';
-import { refreshFigures } from '../shifts/storedFigures.js';
+import { REFRESH_BUDGET_MS, refreshFigures } from '../shifts/storedFigures.js';
 import { startReport } from './report.js';
 
 const SHIFTS_A_READ = 100;
-const REFRESH_BUDGET_MS = 1500;
 const MOST_REFRESHED = 500;
 
 /**
@@ -47,7 +46,7 @@ export async function* shiftsOfReport(context, operatorId, filter) {
       .execute();
     for (const shift of page) {
       const { tallies, hours } = shift.tallies ? shift : await refreshFigures(context, shift);
-      yield { ...shift, tallies: JSON.parse(tallies), hours: JSON.parse(hours) };
+      yield { ...shift, tallies, hours };
     }
     if (page.length < SHIFTS_A_READ) return;
     last = page.at(-1);

@@ -14,7 +14,7 @@ export const shiftsWithFigures = (db, operatorId) =>
 export const findForAnalysis = (db, operatorId, id) =>
   shiftsWithFigures(db, operatorId)
     .innerJoin('operators', 'operators.id', 'shifts.operator_id')
-    .select(['hours', 'operators.timezone', 'lots.boundary', 'shift_figures.boundary as final_boundary'])
+    .select(['hours', 'operators.timezone', 'lots.boundary', 'final_boundary'])
     .where('shifts.id', '=', id)
     .executeTakeFirst();
 

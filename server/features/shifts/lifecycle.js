@@ -1,15 +1,15 @@
+import { toInstant } from '#rules/time.js';
 import { shiftEnd, shiftLimit } from '#rules/tracking/shiftTime.js';
 import * as queries from './queries.js';
 import { deleteRecords } from './recordQueries.js';
-import { iso } from './shift.js';
 
 const AUTOMATIC_ENDS = ['time_limit', 'next_shift'];
 
 /** The end of a shift that is stopped at `time`, unless its 12 hours ran out first. */
 function endingAt({ started_at }, time, reason) {
   const limit = shiftLimit({ started_at });
-  if (time >= limit) return { ended_at: iso(limit), end_reason: 'time_limit' };
-  return { ended_at: iso(Math.max(time, Date.parse(started_at))), end_reason: reason };
+  if (time >= limit) return { ended_at: toInstant(limit), end_reason: 'time_limit' };
+  return { ended_at: toInstant(Math.max(time, Date.parse(started_at))), end_reason: reason };
 }
 
 /** The officer knows best when they stopped, and anyone knows better than a timer. An end only ever moves earlier. */

@@ -1,7 +1,6 @@
 import { belongsTo } from '#rules/tracking/pings.js';
 import { touchShift } from './queries.js';
 import { insertLookups } from './recordQueries.js';
-import { iso } from './shift.js';
 
 /** Logs the lookups that were made inside the shift, each once. Gives how many were new. */
 export const logLookups = ({ db, now }, { operator_id, id: shift_id }, lookups) =>
@@ -16,7 +15,7 @@ export const logLookups = ({ db, now }, { operator_id, id: shift_id }, lookups) 
         id,
         plate,
         state,
-        looked_up_at: iso(looked_up_at),
+        looked_up_at: looked_up_at,
       }));
     return { stored: rows.length > 0 ? (await insertLookups(trx, rows)).length : 0 };
   });

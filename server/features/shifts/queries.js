@@ -5,8 +5,9 @@ export const CHANGED = { revision: sql`revision + 1`, is_stale: 1 };
 
 const ofOperator = (query, operatorId) => query.where('shifts.operator_id', '=', operatorId);
 
-export const findShift = (db, operatorId, id) =>
-  ofOperator(db.selectFrom('shifts'), operatorId).selectAll().where('id', '=', id).executeTakeFirst();
+/** Phones choose shift ids, so an id may be taken by any operator. */
+export const findShiftAnywhere = (db, id) =>
+  db.selectFrom('shifts').selectAll().where('id', '=', id).executeTakeFirst();
 
 /** Marks a shift as changed and gives it. Inside a transaction this also holds off other writers to it. */
 export const touchShift = (db, operatorId, id, changes) =>
@@ -20,7 +21,7 @@ export const touchShift = (db, operatorId, id, changes) =>
 export const insertShift = (db, shift) =>
   db
     .insertInto('shifts')
-    .values(shift)
+    .values({ revision: 0, is_stale: 1, is_pruned: 0, ...shift })
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();

@@ -1,6 +1,5 @@
+import { toInstant } from '#rules/time.js';
 import { isShiftOpen, shiftLimit } from '#rules/tracking/shiftTime.js';
-
-export const iso = (time) => new Date(time).toISOString();
 
 /** A stored shift as the API gives it. One that has passed 12 hours has ended, whether or not that is written yet. */
 export function presentShift(row, now) {
@@ -11,11 +10,11 @@ export function presentShift(row, now) {
     lot_id,
     started_at,
     ended_at,
-    tracking: Boolean(tracking),
+    tracking,
     end_reason,
     full_name,
     lot_name,
   };
   if (ended_at || isShiftOpen(row, now)) return shift;
-  return { ...shift, ended_at: iso(shiftLimit(row)), end_reason: 'time_limit' };
+  return { ...shift, ended_at: toInstant(shiftLimit(row)), end_reason: 'time_limit' };
 }

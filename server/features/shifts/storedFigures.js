@@ -1,11 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { tzOffset } from '@date-fns/tz';
+import { toInstant } from '#rules/time.js';
 import { analyse } from './analyst.js';
 import { findForAnalysis, listViolations, saveFigures } from './figureQueries.js';
 import { listLookups, listPings } from './recordQueries.js';
-import { iso, presentShift } from './shift.js';
+import { presentShift } from './shift.js';
 
 const PINGS_A_READ = 500;
+
+/** How long a request may spend bringing stale figures up to date. */
+export const REFRESH_BUDGET_MS = 1500;
 
 async function readPings(db, shift) {
   const pings = [];
@@ -19,17 +23,14 @@ async function readPings(db, shift) {
 
 async function recordsOf(db, row, now) {
   // A finished shift keeps the boundary that it was walked in, so that redrawing a lot rewrites nobody's figures.
-  const boundary = JSON.parse(row.final_boundary ?? row.boundary);
+  const boundary = row.final_boundary ?? row.boundary;
   return {
     shift: presentShift(row, now),
     lot: { id: row.lot_id, name: row.lot_name, boundary },
     pings: await readPings(db, row),
     lookups: await listLookups(db, row),
-    violations: (await listViolations(db, row)).map((violation) => ({
-      ...violation,
-      no_plate: Boolean(violation.no_plate),
-    })),
-    kept: row.is_pruned ? { tallies: JSON.parse(row.tallies), hours: JSON.parse(row.hours) } : null,
+    violations: await listViolations(db, row),
+    kept: row.is_pruned ? { tallies: row.tallies, hours: row.hours } : null,
     zoneOffsetMs: tzOffset(row.timezone, new Date(row.started_at)) * 60_000,
     now,
   };
@@ -47,10 +48,10 @@ export async function refreshFigures({ db, now }, { operator_id, id }) {
   const records = await recordsOf(db, row, now());
   const { tallies, hours } = await analyse(records, false);
   const figures = {
-    computed_at: iso(records.now),
-    tallies: JSON.stringify(tallies),
-    hours: JSON.stringify(hours),
-    boundary: row.ended_at && JSON.stringify(records.lot.boundary),
+    computed_at: toInstant(records.now),
+    tallies,
+    hours,
+    final_boundary: row.ended_at && records.lot.boundary,
   };
   await db.transaction().execute((trx) => saveFigures(trx, row, figures));
   return figures;

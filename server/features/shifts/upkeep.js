@@ -1,11 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { toInstant } from '#rules/time.js';
 import { MAX_SHIFT_MS } from '#rules/tracking/shiftTime.js';
 import { joinFigures, staleOnly } from './figureQueries.js';
 import { closeShift } from './lifecycle.js';
 import { listOpenSince } from './queries.js';
 import { deleteRecords } from './recordQueries.js';
-import { iso } from './shift.js';
 import { refreshFigures } from './storedFigures.js';
 
 const SHIFTS_A_ROUND = 50;
@@ -13,14 +13,14 @@ const OPEN_FIGURES_LAST_MS = 5 * 60_000;
 const DAY_MS = 86_400_000;
 
 async function endForgottenShifts({ db, now }) {
-  for (const shift of await listOpenSince(db, iso(now() - MAX_SHIFT_MS), SHIFTS_A_ROUND)) {
+  for (const shift of await listOpenSince(db, toInstant(now() - MAX_SHIFT_MS), SHIFTS_A_ROUND)) {
     await db.transaction().execute((trx) => closeShift(trx, shift, now(), 'time_limit'));
     await nextTurn();
   }
 }
 
 async function refreshStaleFigures(context) {
-  const old = iso(context.now() - OPEN_FIGURES_LAST_MS);
+  const old = toInstant(context.now() - OPEN_FIGURES_LAST_MS);
   const due = await staleOnly(joinFigures(context.db.selectFrom('shifts')))
     .select(['shifts.operator_id', 'shifts.id'])
     .where((where) =>
@@ -58,7 +58,7 @@ async function pruneOldRecords({ db, now }) {
       .select(['operator_id', 'id'])
       .where('operator_id', '=', id)
       .where('is_pruned', '=', sql.lit(0))
-      .where('ended_at', '<', iso(now() - retention_days * DAY_MS))
+      .where('ended_at', '<', toInstant(now() - retention_days * DAY_MS))
       .limit(SHIFTS_A_ROUND)
       .execute();
     for (const shift of old) {

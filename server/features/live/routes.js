@@ -1,0 +1,12 @@
+import { route } from '../../http/route.js';
+import { liveMarkers } from './markers.js';
+
+export const routes = [
+  route(
+    'GET /live',
+    { who: 'manager', summary: 'List open shifts with their newest positions' },
+    async ({ scope, context }) => ({
+      items: await liveMarkers(context, scope.operatorId),
+    }),
+  ),
+];

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { toInstant } from '#rules/time.js';
+import { forbidden, notFound } from '../../http/errors.js';
+import { visibleShift } from './access.js';
+import { closeShift, placeShift } from './lifecycle.js';
+import { findShiftAnywhere } from './queries.js';
+
+/** A phone's clock may run ahead, and that must not cost the officer a shift. */
+const noLaterThan = (now, instant) => (instant ? Math.min(now, Date.parse(instant)) : now);
+
+async function checkLot(scope, { lot_id, offline }) {
+  await scope.find('lots', lot_id, 'lot');
+  const assigned = scope.user.lot_ids;
+  // A shift that began out of signal has been worked already, so it is kept even if the lots changed meanwhile.
+  if (!offline && assigned?.length && !assigned.includes(lot_id)) {
+    throw forbidden('You are not assigned to this lot. Choose another, or ask your manager.');
+  }
+}
+
+/** Gives `{shift, isNew}`. Repeating an id gives the shift that it started. */
+export async function startShift(scope, request) {
+  const { db, operatorId, user } = scope;
+  const draft = {
+    id: request.id ?? randomUUID(),
+    operator_id: operatorId,
+    officer_id: user.id,
+    lot_id: request.lot_id,
+    tracking: request.tracking,
+    started_at: toInstant(noLaterThan(scope.now(), request.started_at)),
+  };
+  // A round fails only when another request got in first, which the next round sees.
+  for (;;) {
+    const known = await findShiftAnywhere(db, draft.id);
+    if (known && known.officer_id !== user.id) throw notFound('shift');
+    if (known) return { shift: known, isNew: false };
+    await checkLot(scope, request);
+    const shift = await db.transaction().execute((trx) => placeShift(trx, draft, scope.now()));
+    if (shift) return { shift, isNew: true };
+  }
+}
+
+export async function endShift(scope, id, endedAt) {
+  const shift = await visibleShift(scope, id);
+  const reason = shift.officer_id === scope.user.id ? 'officer' : 'manager';
+  return scope.db.transaction().execute((trx) => closeShift(trx, shift, noLaterThan(scope.now(), endedAt), reason));
+}
