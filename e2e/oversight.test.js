@@ -19,7 +19,7 @@ test('acceptance check 1: a shift that an officer starts appears on the live map
   await see(page, 'Nobody is on shift');
 
   await startShift(await site.signedInPage('phone', officer));
-  const marker = pin(page, 'Test Officer, Just now');
+  const marker = pin(page, /^Test Officer, TO, /);
   assert.equal(await colourOf(marker), GREEN);
   await checkScreen(page, 'live-map-desktop');
   await marker.click();

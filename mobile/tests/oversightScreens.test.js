@@ -20,7 +20,7 @@ test('the live map lists an officer with no location, then follows pushed positi
 
   const ping = pingAt(10, 10, Date.now() - 11 * 60_000);
   await sendPings(officer, shift, ping);
-  expect(await screen.findByLabelText(/^Test Officer, 1\d min ago/)).toHaveProp('coordinate', coordinateOf(ping));
+  expect(await screen.findByLabelText(/^Test Officer, TO, 1\d min/)).toHaveProp('coordinate', coordinateOf(ping));
   expect(screen.getByLabelText('1 Over 10 min')).toBeOnTheScreen();
 
   await officer.post(`/shifts/${shift.id}/end`, {});

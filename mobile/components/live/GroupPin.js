@@ -8,7 +8,7 @@ function GroupPin({ id, position, count, stale, outside, onPress }) {
   return (
     <Pin
       position={position}
-      label={[`${count} officers`, note].filter(Boolean).join(', ')}
+      label={[`Officers: ${count}`, note].filter(Boolean).join(', ')}
       text={count}
       caption={note}
       size={44}
