@@ -1,4 +1,4 @@
-const OWED = ['open', 'disputed'];
+import { UNRESOLVED_STATUSES } from '#rules/statuses.js';
 
 /** Rows after a position in the order of (revision, id). With no id, the whole of that revision is behind it. */
 export function changedRows(db, table, operatorId, { revision, id }, limit) {
@@ -37,7 +37,7 @@ export async function newestOwedRows(db, operatorId, before, limit) {
       .orderBy('id', 'desc')
       .limit(limit)
       .as(status);
-  const [open, disputed] = OWED.map((status) => db.selectFrom(ofStatus(status)).selectAll());
+  const [open, disputed] = UNRESOLVED_STATUSES.map((status) => db.selectFrom(ofStatus(status)).selectAll());
   return open.unionAll(disputed).orderBy('issued_at', 'desc').orderBy('id', 'desc').limit(limit).execute();
 }
 
@@ -45,12 +45,12 @@ export const owedViolationsOf = (db, operatorId, plates) =>
   db
     .selectFrom('violations as v')
     .innerJoin('users', 'users.id', 'v.officer_id')
-    .select(['v.plate', 'v.state', 'v.number', 'v.status', 'v.type_id', 'v.issued_at', 'v.due_at', 'v.disputed_at'])
+    .select(['v.plate', 'v.state', 'v.number', 'v.status', 'v.type_id', 'v.issued_at', 'v.due_at', 'v.late_fee_at'])
     .select(['v.fine_cents', 'v.late_fee_cents', 'v.paid_cents'])
     .select(['v.client_uuid', 'v.lot_id', 'v.officer_id', 'users.full_name as officer_name'])
     .where('v.operator_id', '=', operatorId)
     .where('v.plate', 'in', plates)
-    .where('v.status', 'in', OWED)
+    .where('v.status', 'in', UNRESOLVED_STATUSES)
     .execute();
 
 export const blocksOf = (db, operatorId, plates) =>
