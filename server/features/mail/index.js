@@ -1,20 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { toInstant } from '#rules/time.js';
 
-export { createMailSender } from './sender.js';
+/** The fields of a mail that has all its attempts ahead of it. */
+export const afresh = (now) => ({ status: 'queued', attempts: 0, next_attempt_at: toInstant(now) });
 
-const afresh = (now) => ({ status: 'queued', attempts: 0, next_attempt_at: new Date(now).toISOString() });
-
-/** Call it inside the transaction that stores the mail's cause. `mail` is `{operator_id, kind, to, subject, text, dispute_id?}`. */
-export async function queueMail(trx, { to, ...mail }, now) {
-  const row = { ...mail, ...afresh(now), id: randomUUID(), recipient: to, created_at: new Date(now).toISOString() };
-  await trx.insertInto('mails').values(row).execute();
+/** Call it inside the transaction that stores the mail's cause. `mail` is `{kind, to, subject, text, dispute_id?}`. */
+export async function queueMail(scope, { to, ...mail }) {
+  const now = scope.now();
+  const row = { ...mail, ...afresh(now), id: randomUUID(), recipient: to, created_at: toInstant(now) };
+  await scope.insertInto('mails', row).execute();
 }
-
-/** Gives a failed mail all its attempts again. Resolves to nothing when the operator has no such failed mail. */
-export const resendMail = (db, operatorId, id, now) =>
-  db
-    .updateTable('mails')
-    .set(afresh(now))
-    .where((where) => where.and({ operator_id: operatorId, id, status: 'failed' }))
-    .returning(['id', 'kind', 'recipient', 'subject', 'status', 'attempts', 'last_error', 'created_at'])
-    .executeTakeFirst();

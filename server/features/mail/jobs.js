@@ -1,0 +1,7 @@
+import { createMailSender } from './sender.js';
+
+export function start(context) {
+  const sender = createMailSender(context);
+  sender.start();
+  return sender.stop;
+}
