@@ -10,7 +10,7 @@ const NOT_ASKED = { rights: [], source: 'local' };
 /** Reads the stored rights, and asks the remote partner if there is one and none of them is active. */
 async function ask(scope, question) {
   const local = await localRights(scope, question);
-  const isAsked = scope.context.settings.partnerUrl && judgeRights(local, question).status !== 'active';
+  const isAsked = scope.context.settings.PARTNER_URL && judgeRights(local, question).status !== 'active';
   return { local, remote: isAsked ? askRemote(scope, question) : Promise.resolve(NOT_ASKED) };
 }
 

@@ -30,7 +30,7 @@ export async function askRemote(scope, { kind, vehicle, place }) {
   const { settings, log } = scope.context;
   try {
     const { portal_slug } = await getOperator(scope);
-    const url = new URL(settings.partnerUrl);
+    const url = new URL(settings.PARTNER_URL);
     const question = { ...vehicle, kind, zone: place?.zone ?? '', operator: portal_slug };
     for (const [name, value] of Object.entries(question)) url.searchParams.set(name, value);
     const reply = partnerReply.parse(await fetchJson(url));
