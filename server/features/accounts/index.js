@@ -1,0 +1,2 @@
+export { hashPassword } from './passwords.js';
+export { addUser, passwordLinkFor } from './users.js';

@@ -1,0 +1,2 @@
+export { getOperator, operatorBySlug, operatorIdByFeedKey } from './settings.js';
+export { setupLink } from './setup.js';

@@ -1,0 +1,3 @@
+export * from './client.js';
+export * from './operator.js';
+export * from './server.js';
