@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { hasRole } from '#rules/roles.js';
+import { MAX_PHOTOS } from '#rules/schemas/violations.js';
+import { toInstant } from '#rules/time.js';
+import { nextRevision } from '../../db/revisions.js';
+import { digestOf } from '../../db/secrets.js';
+import { forbidden, refused } from '../../http/errors.js';
+import { cleanImage } from '../../http/images.js';
+
+export const presentPhoto = ({ id, violation_id, taken_at }) => ({ id, violation_id, taken_at, url: `/photos/${id}` });
+
+export const photosOf = (scope, violationId) =>
+  scope
+    .selectFrom('photos')
+    .selectAll()
+    .where('violation_id', '=', violationId)
+    .orderBy('taken_at')
+    .orderBy('id')
+    .execute();
+
+/** The stored photo with these bytes, if any. Refuses a new one when there is no room. */
+async function repeatOf(scope, violationId, sha256) {
+  const photos = await photosOf(scope, violationId);
+  const photo = photos.find((candidate) => candidate.sha256 === sha256);
+  if (!photo && photos.length >= MAX_PHOTOS)
+    throw refused('too_many_photos', `A violation has at most ${MAX_PHOTOS} photos.`);
+  return photo && { photo, isNew: false };
+}
+
+/** The file is stored before the row that names it, so a crash between them loses nothing. */
+export async function addPhoto(scope, violationId, upload = Buffer.alloc(0), takenAt) {
+  const violation = await scope.find('violations', violationId, 'violation');
+  if (violation.officer_id !== scope.user.id && !hasRole(scope.user, 'manager'))
+    throw forbidden('Only its officer or a manager can add a photo.');
+  const sha256 = digestOf(upload);
+  const repeat = await repeatOf(scope, violationId, sha256);
+  if (repeat) return repeat;
+
+  const photo = {
+    id: randomUUID(),
+    violation_id: violationId,
+    sha256,
+    storage_path: `${scope.operatorId}/photos/${violationId}-${sha256}.jpg`,
+    taken_at: takenAt ?? toInstant(scope.now()),
+  };
+  await scope.context.files.put(photo.storage_path, await cleanImage(upload));
+  return scope.transaction(async (scope) => {
+    await nextRevision(scope);
+    const raced = await repeatOf(scope, violationId, sha256);
+    if (!raced) await scope.insertInto('photos', photo).execute();
+    return raced ?? { photo, isNew: true };
+  });
+}
