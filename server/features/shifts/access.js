@@ -1,8 +1,9 @@
+import { hasRole } from '#rules/roles.js';
 import { instantOfWallClock, toInstant } from '#rules/time.js';
 import { invalid, notFound } from '../../http/errors.js';
 import { namedShifts } from './queries.js';
 
-const seesEveryone = (user) => user.role !== 'officer';
+const seesEveryone = (user) => hasRole(user, 'manager');
 const isBareDate = (text) => !text.includes('T');
 
 /** A shift that the user may see: their own, or any for a manager. */

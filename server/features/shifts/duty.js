@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { worksInLot } from '#rules/roles.js';
 import { toInstant } from '#rules/time.js';
 import { forbidden, notFound } from '../../http/errors.js';
 import { visibleShift } from './access.js';
@@ -10,9 +11,8 @@ const noLaterThan = (now, instant) => (instant ? Math.min(now, Date.parse(instan
 
 async function checkLot(scope, { lot_id, offline }) {
   await scope.find('lots', lot_id, 'lot');
-  const assigned = scope.user.lot_ids;
   // A shift that began out of signal has been worked already, so it is kept even if the lots changed meanwhile.
-  if (!offline && assigned?.length && !assigned.includes(lot_id)) {
+  if (!offline && !worksInLot(scope.user, lot_id)) {
     throw forbidden('You are not assigned to this lot. Choose another, or ask your manager.');
   }
 }
