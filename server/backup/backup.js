@@ -10,8 +10,8 @@ async function* rowEntries(snapshot, totals) {
   yield [MANIFEST, asJson({ format: FORMAT, migration, created_at: new Date().toISOString() })];
   for (const table of await listTables(snapshot)) {
     let batch = 0;
-    for await (const rows of readRows(snapshot, table.name)) {
-      yield [`tables/${table.name}/${++batch}.json`, asJson(rows)];
+    for await (const rows of readRows(snapshot, table)) {
+      yield [`tables/${table}/${++batch}.json`, asJson(rows)];
       totals.rows += rows.length;
     }
   }

@@ -1,6 +1,9 @@
 #!/usr/bin/env node
 import fs from 'node:fs';
 import { program } from 'commander';
+import dotenv from 'dotenv';
+
+dotenv.config({ quiet: true });
 
 const { version, description } = JSON.parse(fs.readFileSync(new URL('../../package.json', import.meta.url)));
 
@@ -16,7 +19,7 @@ program.addHelpText('after', '\nSettings come from the environment and from ./.e
 program
   .command('start')
   .description('serve the API, the staff app and the portal')
-  .action(() => import('../index.js'));
+  .action(async () => (await import('../serve.js')).serve());
 program
   .command('demo')
   .description('serve a sample operator with simulated officers, apart from your own data')

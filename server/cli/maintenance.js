@@ -8,9 +8,9 @@ import { passwordLinkFor } from '../features/accounts/index.js';
 import { readSettings } from '../settings.js';
 import { describeTotals, withProgress } from './progress.js';
 
-async function withStores(work) {
+async function withStores(work, options) {
   const settings = readSettings(process.env);
-  const { db } = await openDatabase(settings);
+  const { db } = openDatabase(settings, options);
   try {
     return await work({ settings, db, files: createFiles(settings), migrate: (name) => migrate(db, name) });
   } finally {
@@ -22,7 +22,9 @@ const datedName = () => `lotwarden-${new Date().toISOString().slice(0, 19).repla
 
 export async function runBackup(file = datedName()) {
   if (fs.existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
-  const totals = await withStores((stores) => withProgress('Backing up…', (report) => backup(stores, file, report)));
+  const totals = await withStores((stores) => withProgress('Backing up…', (report) => backup(stores, file, report)), {
+    readonly: true,
+  });
   console.log(`Wrote ${describeTotals(totals)} to ${file}.`);
 }
 
@@ -33,7 +35,9 @@ export async function runRestore(file) {
 }
 
 export async function runResetPassword(email) {
-  const link = await withStores((stores) => passwordLinkFor(stores, email));
-  if (!link) throw new Error(`No active user has the address ${email}.`);
+  const link = await withStores(({ db, settings }) => {
+    const baseUrl = () => settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`;
+    return passwordLinkFor({ db, now: Date.now, baseUrl }, email);
+  });
   console.log(`Open this link to choose a new password. It works once.\n${link}`);
 }

@@ -1,45 +1,44 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
-import Database from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
-import pg from 'pg';
+import { Migrator } from 'kysely';
 import { createFiles } from '../adapters/files/index.js';
 import { backup } from '../backup/backup.js';
 import { restore } from '../backup/restore.js';
+import { openDatabase } from '../db/index.js';
+import { createTable } from '../db/tables.js';
 import { ENGINES, folderFor } from './faults/support/serverProcess.js';
 
-// A schema of its own, with a child table that sorts before its parent, and a later release that renames a column.
+// A schema of its own, with every type of column, and a later release that renames one.
 const FIRST = {
-  async up({ schema }) {
-    await schema
-      .createTable('operators')
-      .addColumn('id', 'text', (c) => c.primaryKey())
-      .addColumn('active', 'boolean')
-      .execute();
-    await schema
-      .createTable('notes')
-      .addColumn('operator_id', 'text', (c) => c.references('operators.id'))
-      .addColumn('text', 'text')
-      .execute();
+  async up(db) {
+    const columns = { id: 'uuid', active: 'flag', at: 'instant', shape: 'json', lat: 'float', note: 'text?' };
+    await createTable(db, 'operators', columns, { key: ['id'] });
+    await createTable(db, 'notes', { id: 'int', text: 'text' }, { key: ['id'] });
   },
 };
+const OPERATOR = {
+  id: randomUUID(),
+  active: false,
+  at: '2027-01-31T01:02:03.456Z',
+  shape: [[1.5, 'a']],
+  lat: 0.1 + 0.2,
+  note: null,
+};
 const SECOND = { up: ({ schema }) => schema.alterTable('notes').renameColumn('text', 'body').execute() };
-const NOTES = Array.from({ length: 4500 }, (_, index) => ({ operator_id: 'a', text: `0${index} ♥ "\n` }));
+const NOTES = Array.from({ length: 4500 }, (_, index) => ({ id: index, text: `0${index} ♥ "\n` }));
 
 async function storesOn(t, engine, migrations = { 1: FIRST }) {
-  const { DATABASE_URL } = await engine.emptyDatabase(t);
-  const dialect = DATABASE_URL
-    ? new PostgresDialect({ pool: new pg.Pool({ connectionString: DATABASE_URL }).on('error', () => {}) })
-    : new SqliteDialect({ database: new Database(':memory:') });
-  const db = new Kysely({ dialect });
+  const settings = { DATA_DIR: folderFor('data'), ...(await engine.emptyDatabase(t)) };
+  const { db } = openDatabase(settings);
   t.after(() => db.destroy());
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const migrate = async (name) =>
     assert.ifError((await (name ? migrator.migrateTo(name) : migrator.migrateToLatest())).error);
-  return { db, migrate, files: createFiles({ DATA_DIR: folderFor('files') }) };
+  return { db, migrate, files: createFiles(settings) };
 }
 
 async function archiveOf(stores) {
@@ -51,7 +50,7 @@ async function archiveOf(stores) {
 async function filledStores(t) {
   const stores = await storesOn(t, ENGINES[0]);
   await stores.migrate();
-  await stores.db.insertInto('operators').values({ id: 'a', active: 1 }).execute();
+  await stores.db.insertInto('operators').values(OPERATOR).execute();
   await stores.db.insertInto('notes').values(NOTES).execute();
   await stores.files.put('photos/a.jpg', Buffer.from('photo'));
   return stores;
@@ -63,8 +62,9 @@ for (const engine of ENGINES) {
     await restore(middle, await archiveOf(await filledStores(t)));
     const later = await storesOn(t, engine, { 1: FIRST, 2: SECOND });
     assert.deepEqual(await restore(later, await archiveOf(middle)), { rows: 4501, files: 1, bytes: 5 });
-    const notes = await later.db.selectFrom('notes').select(['operator_id', 'body as text']).execute();
+    const notes = await later.db.selectFrom('notes').select(['id', 'body as text']).orderBy('id').execute();
     assert.deepEqual(notes, NOTES);
+    assert.deepEqual(await later.db.selectFrom('operators').selectAll().execute(), [OPERATOR]);
     assert.equal(String(await buffer(await later.files.get('photos/a.jpg'))), 'photo');
     await assert.rejects(restore(await storesOn(t, engine), await archiveOf(later)), /later release/);
   });
