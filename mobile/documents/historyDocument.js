@@ -43,10 +43,7 @@ export function historyDocument({ vehicle, violations, complete, operator, now }
     style: STYLE,
     body: html`<p>${operator.name}</p>
       <h1>Violation history: ${vehicleName(vehicle)}</h1>
-      <p>
-        ${countOf(violations.length, 'violation')}, ${formatMoney(totalDue)} due as of
-        ${when(new Date(now).toISOString())}
-      </p>
+      <p>${countOf(violations.length, 'violation')}, ${formatMoney(totalDue)} due as of ${when(now)}</p>
       ${!complete && html`<p class="warning">${INCOMPLETE}</p>`}
       <table>
         <thead>

@@ -19,5 +19,4 @@ export const selectUser = (state) => state.session.user;
 export const selectIsRestored = (state) => state.session.restored;
 export const selectSignOutNotice = (state) => state.session.notice;
 
-const ROLES = ['officer', 'manager', 'admin'];
-export const hasRole = (user, role) => ROLES.indexOf(user?.role) >= ROLES.indexOf(role);
+export { hasRole } from '@lotwarden/rules/roles.js';

@@ -1,4 +1,4 @@
-import { setupRequest } from '@lotwarden/rules/schemas/accounts.js';
+import { setupRequest } from '@lotwarden/rules/schemas/operators.js';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { serverAddress } from '../../api/serverAddress';

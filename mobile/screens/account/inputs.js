@@ -1,3 +1,5 @@
+import { MIN_PASSWORD_LENGTH } from '@lotwarden/rules/schemas/fields.js';
+
 export const EMAIL_INPUT = {
   inputMode: 'email',
   autoComplete: 'email',
@@ -11,5 +13,5 @@ export const CURRENT_PASSWORD_INPUT = { secure: true, autoComplete: 'current-pas
 export const NEW_PASSWORD_INPUT = {
   secure: true,
   autoComplete: 'new-password',
-  hint: 'A few unrelated words make a strong one.',
+  hint: `At least ${MIN_PASSWORD_LENGTH} characters. A few unrelated words make a strong one.`,
 };

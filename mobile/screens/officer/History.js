@@ -1,4 +1,6 @@
+import { vehicleQuery } from '@lotwarden/rules/schemas/vehicles.js';
 import { formatMoney } from '@lotwarden/rules/money.js';
+import { isUnresolved } from '@lotwarden/rules/statuses.js';
 import { formatDateTime } from '@lotwarden/rules/time.js';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
@@ -16,12 +18,9 @@ import { vehicleName } from '../../documents/ticketWords';
 import { selectLots, selectOperator, selectTypes } from '../../store/reference/selectors';
 import { useHistoryQuery, withOwnTickets } from '../../store/tickets/history';
 import { selectOwnTickets, shownStatus } from '../../store/tickets/selectors';
-import { vehicleFrom } from '../../utils/vehicleFrom';
-
-const isUnresolved = ({ status }) => status === 'open' || status === 'disputed';
 
 export default function History({ navigation, route: { params = {} } }) {
-  const vehicle = vehicleFrom(params);
+  const vehicle = vehicleQuery.safeParse(params).data;
   const query = useHistoryQuery(vehicle ?? skipToken);
   const ownTickets = useSelector(selectOwnTickets);
   const operator = useSelector(selectOperator);

@@ -1,3 +1,4 @@
+import { vehicleQuery } from '@lotwarden/rules/schemas/vehicles.js';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
@@ -5,7 +6,6 @@ import TicketForm from '../../components/tickets/TicketForm';
 import { selectTypesOfLot } from '../../store/reference/selectors';
 import { selectOpenShift } from '../../store/shift/selectors';
 import { draftKey } from '../../store/tickets/drafts';
-import { vehicleFrom } from '../../utils/vehicleFrom';
 
 function obstacleTo({ shift, vehicle, types }) {
   if (!shift) return { title: 'No shift is open', message: 'Start a shift to issue a violation.' };
@@ -17,7 +17,7 @@ function obstacleTo({ shift, vehicle, types }) {
 export default function IssueViolation({ navigation, route: { params = {} } }) {
   const shift = useSelector(selectOpenShift);
   const types = useSelector((state) => selectTypesOfLot(state, shift?.lot_id));
-  const vehicle = params.no_plate ? { no_plate: true } : vehicleFrom(params);
+  const vehicle = params.no_plate ? { no_plate: true } : vehicleQuery.safeParse(params).data;
   const obstacle = obstacleTo({ shift, vehicle, types });
 
   if (obstacle) {
