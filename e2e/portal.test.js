@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { DAY, toInstant } from '#rules/time.js';
+import {
+  button,
+  checkScreen,
+  chooseFile,
+  eventually,
+  field,
+  photoFile,
+  see,
+  seedOperator,
+  startSite,
+} from './support/index.js';
+
+const site = await startSite({ apps: ['app', 'portal'] });
+after(() => site.stop());
+const op = await seedOperator(site);
+const link = (page, name) => page.getByRole('link', { name });
+
+async function findTicket(device, { number }, plate) {
+  const page = await site.newPage(device);
+  await page.goto(`/p/${op.operator.portal_slug}?number=${number}`);
+  await field(page, 'License plate').fill(plate);
+  await button(page, 'Find my ticket').click();
+  return page;
+}
+
+const sentTo = (address) =>
+  eventually(async () => {
+    const mails = (await op.admin.get('/mail/outbox')).items.filter(({ recipient }) => recipient === address);
+    return mails.some(({ status }) => status === 'sent') && mails;
+  });
+
+test('a driver pays by card after a decline, and gets one receipt', async () => {
+  const violation = await op.cite({ plate: 'PAY123', make: 'Honda', color: 'Blue' });
+  const page = await findTicket('phone', violation, 'WRONG');
+  await see(page, /issued offline/);
+  await checkScreen(page, 'portal-not-found');
+  await field(page, 'License plate').fill('pay 123');
+  await button(page, 'Find my ticket').click();
+  await link(page, 'Pay $50.00').click();
+  await field(page, 'Your email').fill('payer@example.com');
+  await checkScreen(page, 'portal-pay');
+  await button(page, 'Continue to checkout').click();
+
+  await field(page, 'Card number').fill('4000 0000 0000 0002');
+  await button(page, 'Pay $50.00').click();
+  await see(page, 'The card was declined');
+  await checkScreen(page, 'portal-checkout');
+  await field(page, 'Card number').fill('4242 4242 4242 4242');
+  await button(page, 'Pay $50.00').click();
+  await page.getByRole('heading', { name: 'Your receipt' }).waitFor();
+  await checkScreen(page, 'portal-receipt');
+
+  const { status, payments } = await op.manager.get(`/violations/${violation.id}`);
+  assert.deepEqual([status, payments.length, (await sentTo('payer@example.com')).length], ['paid', 1, 1]);
+});
+
+test('a dispute hides Pay and stays in the alert; dismissing it sends one email', async () => {
+  const violation = await op.cite({ plate: 'DSP456' });
+  const page = await findTicket('small', violation, 'DSP456');
+  await link(page, 'Dispute this ticket').click();
+  await field(page, 'Your email').fill('disputer@example.com');
+  await field(page, 'Why is the ticket wrong?').fill('Too short');
+  await chooseFile(page, button(page, 'Add a photo'), await photoFile());
+  await button(page, 'Send dispute').click();
+  await see(page, 'in at least 20 characters');
+  await checkScreen(page, 'portal-dispute');
+  await field(page, 'Why is the ticket wrong?').fill('I had paid in the app, as the <b>photo</b> shows.');
+  await button(page, 'Send dispute').click();
+  await see(page, 'Under review');
+  assert.equal(await link(page, /^Pay|^Dispute/).count(), 0);
+  const lookup = await op.officer.get(`/lookup?plate=DSP456&state=CA&lot_id=${op.lot.id}`);
+  assert.equal(lookup.open_violations.count, 1);
+
+  const office = await site.signedInPage('desktop', op.manager, { at: '/app/disputes' });
+  await office.getByText(violation.number).filter({ visible: true }).click();
+  await button(office, 'Dismiss: cancel the ticket').waitFor();
+  await see(office, '<b>photo</b>');
+  await checkScreen(office, 'dispute-review');
+  await button(office, 'Dismiss: cancel the ticket').click();
+  await field(office, 'Note to the driver').fill('Your receipt is valid.');
+  await button(office, 'Dismiss and email the driver').click();
+  await see(office, /^Sent /);
+
+  assert.equal((await sentTo('disputer@example.com')).length, 1);
+  await page.reload();
+  await see(page, 'Dismissed');
+  await see(page, 'Your receipt is valid.');
+  await checkScreen(page, 'portal-dismissed');
+});
+
+test('an admin reads the outbox in the app', async () => {
+  const page = await site.signedInPage('phone', op.admin, { at: '/app/mail' });
+  await see(page, op.manager.email);
+  await checkScreen(page, 'mail-outbox');
+});
+
+test('a $50 ticket is $75 after 31 days, with the late fee on its own line', async () => {
+  const violation = await op.cite({ plate: 'LATE31', issued_at: toInstant(Date.now() - 31 * DAY) });
+  const page = await findTicket('phone', violation, 'LATE31');
+  await link(page, 'Pay $75.00').waitFor();
+  assert.match(await page.getByRole('main').innerText(), /Late fee\s+\$25\.00/);
+  await checkScreen(page, 'portal-late');
+});
