@@ -77,7 +77,7 @@ for (const engine of ENGINES) {
             const headers = { authorization: `Bearer ${operator.token}`, ...(type && { 'content-type': type }) };
             const reply = await fetch(url, { method: method.toUpperCase(), headers, body, redirect: 'manual' });
             const text = await reply.text();
-            assert.ok(reply.status < 500, `${reply.status} ${text}`);
+            assert.ok(reply.status < 500, `${reply.status} ${text}\n${server.output().slice(-1500)}`);
           },
         );
         await t.test(`${method} ${path}`, () => fc.assert(noFault, { seed: 8, numRuns: 40 }));
