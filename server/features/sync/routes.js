@@ -5,7 +5,7 @@ import { route } from '../../http/route.js';
 import { unfinishedEvents } from '../blocks/index.js';
 import { listLots, listTypes } from '../lots/index.js';
 import { getOperator } from '../operators/index.js';
-import { createFeeds } from './feeds.js';
+import { blockChanges, owedPlates, violationChanges } from './feeds.js';
 
 const MAX_PAGE = 2000;
 
@@ -13,7 +13,7 @@ const pageQuery = z.object({
   cursor: optional(z.string().max(300)),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE).default(MAX_PAGE),
 });
-const changePosition = z.object({ revision: z.int32().min(0), id: id.optional() });
+const changePosition = z.object({ revision: z.int().min(0), id: id.optional() });
 const listPosition = z.object({ issued_at: instant, id });
 
 const writeCursor = (position) => position && Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -28,8 +28,7 @@ function readCursor(cursor, position) {
 
 const feedRoute = (path, summary, { feed, position, cursorField }) =>
   route(`GET ${path}`, { who: 'officer', summary, query: pageQuery }, async ({ scope, query }) => {
-    const feeds = createFeeds(scope.db, scope.now);
-    const page = await feeds[feed](scope.operatorId, readCursor(query.cursor, position), query.limit);
+    const page = await feed(scope, readCursor(query.cursor, position), query.limit);
     return { ...page, [cursorField]: writeCursor(page[cursorField]) };
   });
 
@@ -45,17 +44,17 @@ export const routes = [
     }),
   ),
   feedRoute('/sync/violations', 'Plates with open violations, newest first', {
-    feed: 'violations',
+    feed: owedPlates,
     position: listPosition,
     cursorField: 'next_cursor',
   }),
   feedRoute('/sync/violation-changes', 'Plates whose violations have changed', {
-    feed: 'violationChanges',
+    feed: violationChanges,
     position: changePosition,
     cursorField: 'cursor',
   }),
   feedRoute('/sync/block-changes', 'Plates whose block entries have changed', {
-    feed: 'blockChanges',
+    feed: blockChanges,
     position: changePosition,
     cursorField: 'cursor',
   }),
