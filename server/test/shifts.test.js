@@ -44,6 +44,13 @@ test('an officer has one open shift, however the starts arrive', async () => {
   );
 });
 
+test('shifts that start at one instant leave one open', async () => {
+  const officer = await op.addUser('officer');
+  const started_at = toInstant(server.clock.now() - HOUR);
+  await Promise.all([1, 2, 3, 4].map(() => officer.post('/shifts', { ...duty, started_at }, 201)));
+  assert.equal((await officer.get('/shifts?open=true')).items.length, 1);
+});
+
 test('an unassigned lot is refused, unless the shift began offline', async () => {
   const other = await op.admin.post('/lots', { name: 'Annex', boundary: op.lot.boundary }, 201);
   const officer = await op.addUser('officer', { lot_ids: [other.id] });

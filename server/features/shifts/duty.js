@@ -28,15 +28,14 @@ export async function startShift(scope, request) {
     tracking: request.tracking,
     started_at: toInstant(noLaterThan(scope.now(), request.started_at)),
   };
-  // A round fails only when another request got in first, which the next round sees.
-  for (;;) {
-    const known = await findShiftAnywhere(db, draft.id);
-    if (known && known.officer_id !== user.id) throw notFound('shift');
-    if (known) return { shift: known, isNew: false };
+  if (!(await findShiftAnywhere(db, draft.id))) {
     await checkLot(scope, request);
     const shift = await db.transaction().execute((trx) => placeShift(trx, draft, scope.now()));
     if (shift) return { shift, isNew: true };
   }
+  const known = await findShiftAnywhere(db, draft.id);
+  if (known?.officer_id !== user.id) throw notFound('shift');
+  return { shift: known, isNew: false };
 }
 
 export async function endShift(scope, id, endedAt) {

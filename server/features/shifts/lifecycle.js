@@ -30,17 +30,15 @@ export async function closeShift(trx, { operator_id, id }, time, reason) {
 
 /**
  * Stores a shift among the officer's others, whatever order they arrive in: it ends the one before, and the one
- * after ends it. Gives nothing if another request stored this shift, or another open one, meanwhile.
+ * after ends it. Gives nothing if another request stored this shift meanwhile.
  */
 export async function placeShift(trx, shift, now) {
   const { operator_id, officer_id, started_at } = shift;
+  await queries.lockOfficer(trx, operator_id, officer_id);
+  if (await queries.findShiftAnywhere(trx, shift.id)) return undefined;
   const before = await queries.findShiftBefore(trx, operator_id, officer_id, started_at);
   const after = await queries.findShiftAfter(trx, operator_id, officer_id, started_at);
-  const open = await queries.findOpenShift(trx, operator_id, officer_id);
-  for (const earlier of new Map([before, open].filter(Boolean).map((one) => [one.id, one])).values()) {
-    if (earlier.id === shift.id) return undefined;
-    if (earlier.started_at <= started_at) await closeShift(trx, earlier, Date.parse(started_at), 'next_shift');
-  }
+  if (before) await closeShift(trx, before, Date.parse(started_at), 'next_shift');
   const isOver = after || shiftEnd(shift, now) === shiftLimit(shift);
   const ending = isOver && endingAt(shift, after ? Date.parse(after.started_at) : now, 'next_shift');
   return queries.insertShift(trx, { ...shift, ...ending });

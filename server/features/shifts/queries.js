@@ -17,6 +17,14 @@ export const touchShift = (db, operatorId, id, changes) =>
     .returningAll()
     .executeTakeFirst();
 
+/** Holds off the officer's other starts until the transaction ends. A write locks the row on both engines. */
+export const lockOfficer = (trx, operator_id, id) =>
+  trx
+    .updateTable('users')
+    .set({ role: sql.ref('role') })
+    .where((where) => where.and({ operator_id, id }))
+    .execute();
+
 /** Gives nothing if the id is taken or the officer has an open shift. */
 export const insertShift = (db, shift) =>
   db
@@ -36,6 +44,7 @@ export const findShiftBefore = (db, operatorId, officerId, instant) =>
   ofOfficer(db, operatorId, officerId)
     .where('started_at', '<=', instant)
     .orderBy('started_at', 'desc')
+    .orderBy('ended_at', (order) => order.desc().nullsFirst())
     .limit(1)
     .executeTakeFirst();
 
