@@ -57,6 +57,7 @@ export async function seedOperator({ url }) {
     addUser('officer', 'Test Officer'),
     admin.post('/lots', { name: 'North Lot', boundary: squareAround(LOT_CENTRE), partner_zone_code: '100' }),
     admin.post('/violation-types', { code: 'NP', label: 'No payment', fine_cents: 5000 }),
+    admin.patch('/operator', { default_state: 'CA' }),
   ]);
 
   /** Issues a violation as the manager, in a shift of its own, so that `issued_at` may be long past. */

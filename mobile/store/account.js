@@ -1,4 +1,4 @@
-import { actAs, request } from '../api/client';
+import { actAs } from '../api/client';
 import { loadClockOffset } from '../api/clock';
 import { forgetCredentials, saveCredentials } from '../api/credentials';
 import { loadServerAddress } from '../api/serverAddress';
@@ -54,11 +54,6 @@ export const setUpOperator = (body) => async (dispatch) => {
   await dispatch(signIn({ email: body.admin.email, password: body.admin.password }));
 };
 
-export const changePassword = (body) => async () => {
-  const reply = await request('/auth/password', { body });
-  if (reply?.token) await saveCredentials(reply);
-};
-
 /** The user's outbox and kept slices stay on disk for their next sign-in. */
 export const signOut = (notice) => async (dispatch) => {
   await dispatch(saveToDisk()).catch(() => {});
@@ -66,8 +61,7 @@ export const signOut = (notice) => async (dispatch) => {
   await disk.remove([SESSION_KEY]);
   const held = await forgetCredentials();
   // Offline the token cannot be revoked, but no copy of it is left.
-  if (held)
-    exchange('/auth/logout', { token: held.token, body: { refresh_token: held.refresh_token } }).catch(() => {});
+  if (held) exchange('/auth/logout', { body: { refresh_token: held.refresh_token } }).catch(() => {});
 };
 
 export const rememberUser = (user) => async (dispatch, getState) => {

@@ -1,17 +1,15 @@
 import { passwordChangeRequest } from '@lotwarden/rules/schemas/accounts.js';
-import { useDispatch } from 'react-redux';
+import { request } from '../../api/client';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Field from '../../components/form/Field';
 import FormError from '../../components/form/FormError';
 import { useZodForm } from '../../hooks/useZodForm';
-import { changePassword } from '../../store/account';
 import { CURRENT_PASSWORD_INPUT, NEW_PASSWORD_INPUT } from './inputs';
 
 export default function PasswordDialog({ onChanged, onClose }) {
-  const dispatch = useDispatch();
   const form = useZodForm(passwordChangeRequest, { current_password: '', new_password: '' }, async (values) => {
-    await dispatch(changePassword(values));
+    await request('/auth/password', { body: values });
     onChanged();
   });
 
