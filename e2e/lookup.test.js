@@ -23,7 +23,7 @@ before(async () => {
   site = await startSite({ settings: { PARTNER_URL: `http://127.0.0.1:${partner.address().port}` } });
   world = await seedOperator(site);
   const { admin, manager, cite } = world;
-  await admin.patch('/operator', { default_state: 'CA' });
+  await admin.patch('/operator', { default_state: 'CA', late_fee_cents: 2500 });
   await manager.post('/block-entries', { plate: 'ABC123', state: 'CA', reason: 'Client vehicle' });
   for (const plate of ['OWES2', 'NEVER1', 'NEVER2']) {
     for (const days of [31, 1]) await cite({ plate, issued_at: inMinutes(-days * DAY) });

@@ -7,6 +7,7 @@ const DAY = 24 * 60;
 let world;
 beforeEach(async () => {
   world = await seedOperator(server);
+  await world.admin.patch('/operator', { late_fee_cents: 2500 });
 });
 
 test('a blocked plate reads "Do not cite" and cannot be overridden, though it has paid', async () => {

@@ -7,6 +7,7 @@ const OFFLINE = 'Offline – partner status unknown';
 let world;
 beforeEach(async () => {
   world = await seedOperator(server);
+  await world.admin.patch('/operator', { late_fee_cents: 2500 });
 });
 
 test('offline, a never-seen plate raises the alert, and its lookup is logged once the link is back', async () => {

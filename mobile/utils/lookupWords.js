@@ -93,7 +93,7 @@ export function describeCheck(kind, check, context) {
   if (check.status === 'expired') {
     return { look: 'doubtful', value: isPermit ? 'Expired' : 'Ended', detail: ago(check.valid_until, context.now) };
   }
-  if (check.near_matches?.length > 0) return { look: 'doubtful', value: 'None', detail: 'but a similar plate has one' };
+  if (check.near_matches?.length > 0) return { look: 'doubtful', value: 'None', detail: 'see similar plate' };
   if (check.elsewhere) return { look: 'doubtful', value: 'None here', detail: `zone ${check.elsewhere.zone} only` };
   return { look: 'plain', value: 'None' };
 }
