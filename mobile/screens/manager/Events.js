@@ -18,7 +18,7 @@ export default function Events({ navigation }) {
   const { data: lots } = useAllLotsQuery();
   const [removeEvent] = useRemoveEventMutation();
   const [adding, setAdding] = useState(false);
-  const lotOf = (event) => lots?.find((lot) => lot.id === event.lot_id)?.name ?? '';
+  const lotOf = (event) => event.lot_name;
   const starts = (event) => formatDateTime(event.starts_at, zone);
   const ends = (event) => formatDateTime(event.ends_at, zone);
   const noLots = lots?.length === 0;

@@ -16,7 +16,11 @@ const EMPTY = {
   title: 'No violations yet',
   message: 'They appear here as soon as an officer issues one.',
 };
-const NO_MATCH = { icon: 'search-outline', title: 'No violation matches', message: 'Change or clear the filters.' };
+const NO_MATCH = {
+  icon: 'search-outline',
+  title: 'No violation matches',
+  message: 'A search needs the whole plate or number. Change it, or clear the filters.',
+};
 
 const dueOf = (violation) => (violation.amount_due_cents ? formatMoney(violation.amount_due_cents) : '');
 const standing = (violation) => <Standing violation={violation} />;
