@@ -98,6 +98,7 @@ test('an admin reads the outbox in the app', async () => {
 });
 
 test('a $50 ticket is $75 after 31 days, with the late fee on its own line', async () => {
+  await op.admin.patch('/operator', { late_fee_cents: 2500, late_after_days: 30 });
   const violation = await op.cite({ plate: 'LATE31', issued_at: toInstant(Date.now() - 31 * DAY) });
   const page = await findTicket('phone', violation, 'LATE31');
   await link(page, 'Pay $75.00').waitFor();

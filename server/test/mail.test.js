@@ -39,8 +39,13 @@ async function setUp(t, failures) {
   const sentAt = async () => (await op.manager.get(`/disputes/${id}`)).email_sent_at;
   /** Waits for a failed attempt, then moves the clock to the next one. Gives the wait that was skipped. */
   async function skipWaitAfter(attempts) {
-    await eventually(async () => assert.ok((await row()).attempts >= attempts));
-    const wait = Date.parse((await row()).next_attempt_at) - server.clock.now();
+    const failed = await eventually(async () => {
+      const latest = await row();
+      assert.ok(latest.attempts >= attempts && !latest.claim);
+      return latest;
+    });
+    // On a slow machine the wait may have passed by itself.
+    const wait = failed.attempts === attempts ? Date.parse(failed.next_attempt_at) - server.clock.now() : 0;
     server.clock.advance(Math.max(0, wait));
     return wait;
   }
