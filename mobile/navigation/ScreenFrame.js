@@ -7,6 +7,7 @@ import Screen from '../components/Screen';
 import { useIsWide } from '../hooks/useIsWide';
 import { ScreenContext } from '../hooks/useScreenInsets';
 import { sizes, space } from '../theme';
+import Backstage from './Backstage';
 import { isTab } from './menu';
 import { tabBarBottom } from './TabBar';
 
@@ -32,17 +33,19 @@ export default function ScreenFrame({ screen, children }) {
 
   return (
     <ScreenContext value={context}>
-      <CrashBoundary frame={Screen}>
-        <Suspense
-          fallback={
-            <Screen>
-              <Loading />
-            </Screen>
-          }
-        >
-          {children}
-        </Suspense>
-      </CrashBoundary>
+      <Backstage screen={screen}>
+        <CrashBoundary frame={Screen}>
+          <Suspense
+            fallback={
+              <Screen>
+                <Loading />
+              </Screen>
+            }
+          >
+            {children}
+          </Suspense>
+        </CrashBoundary>
+      </Backstage>
     </ScreenContext>
   );
 }
