@@ -1,8 +1,9 @@
 import { takeShot } from './native/pickers';
 
-/** Loads the operator's rules and starts a shift, through the running app's own store. */
+/** Loads the operator's rules and plates, and starts a shift, through the running app's own store. */
 export async function beginShift(store, lot, beforeStart) {
   await store.dispatch(require('../../store/reference/refresh').refreshReference());
+  await store.dispatch(require('../../store/plates').syncPlates());
   await beforeStart?.();
   await store.dispatch(require('../../store/shift/actions').startShift(lot));
 }
