@@ -23,3 +23,4 @@ jest.mock('react-native-maps', () => require('./mapsMock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 installNetwork();
+expect.extend(require('@testing-library/react-native/matchers'));
