@@ -7,6 +7,11 @@ dotenv.config({ quiet: true });
 
 const { version, description } = JSON.parse(fs.readFileSync(new URL('../../package.json', import.meta.url)));
 
+const ADVICE = {
+  EADDRINUSE: 'The port is in use. Set PORT to another.',
+  SQLITE_CANTOPEN: 'No database could be opened. Check DATA_DIR and DATABASE_URL.',
+};
+
 // Commands load on use, so that --help is instant.
 const command =
   (file, name) =>
@@ -42,6 +47,6 @@ program
   .action(command('./maintenance.js', 'runResetPassword'));
 
 program.parseAsync().catch((error) => {
-  console.error(`lotwarden: ${error.message || error.code}`);
+  console.error(`lotwarden: ${ADVICE[error.code] ?? (error.message || error.code)}`);
   process.exit(1);
 });
