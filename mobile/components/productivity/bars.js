@@ -38,7 +38,7 @@ export function barsByDay(days, range, measure) {
   return { unit: unit.name, bars };
 }
 
-const clockHour = (hour) => `${hour % 12 || 12} ${hour % 24 < 12 ? 'AM' : 'PM'}`;
+const clockHour = (hour) => `${String(hour % 24).padStart(2, '0')}:00`;
 
 export function barsByHour({ hours, totals }, measure) {
   const known = knownFigure(totals, measure) !== null;
