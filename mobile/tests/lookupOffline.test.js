@@ -66,7 +66,7 @@ test("the phone's own ticket counts once: unsent, sent, and indexed", async () =
   setAirplaneMode(true);
   await lookUp('MINE1');
   await saveTicket();
-  await see(/^T-/);
+  await screen.findAllByText(/^T-/);
   await press('Next plate');
 
   async function expectOne() {
