@@ -27,7 +27,9 @@ test('a new admin is led to a lot, a type and an officer, who can then start a s
   const account = { email: 'admin@first-run.test', full_name: 'First Admin', password: PASSWORD };
   const details = { name: 'First Parking', portal_slug: 'first-run', timezone: 'America/Chicago' };
   await anyone.post('/operators', { setup_token: SETUP_TOKEN, ...details, admin: account });
-  const page = await site.signedInPage('phone', account, { permissions: ['geolocation', 'clipboard-read'] });
+  const page = await site.signedInPage('phone', account, {
+    permissions: ['geolocation', 'clipboard-read', 'clipboard-write'],
+  });
 
   await see(page, 'Get ready to patrol');
   await checkScreen(page, 'first-run');
@@ -96,17 +98,15 @@ test('Lots: a crossing boundary is refused, and pasted, tapped and dragged corne
   await page.close();
 });
 
-test('Violation types: deleting retires one that is in use, and removes one that is not', async () => {
-  await cite({ plate: 'USED1' });
-  await admin.post('/violation-types', { code: 'XX', label: 'Never used', fine_cents: 100 });
+test('Violation types: a fine is changed and the type retired, and its ticket stays as it was', async () => {
+  const { id } = await cite({ plate: 'USED1' });
   const page = await site.signedInPage('desktop', admin, { at: '/app/lots?show=types' });
-  for (const name of [/No payment/, /Never used/]) {
-    await button(page, name).click();
-    await button(page, 'Delete type').click();
-    await button(page, 'Delete or retire').click();
-  }
-  await page.getByText('Never used', { exact: true }).waitFor({ state: 'detached' });
-  await button(page, /No payment.*Retired/).waitFor();
+  await button(page, /No payment/).click();
+  await field(page, 'Fine ($)').fill('80');
+  await page.getByRole('switch', { name: 'Officers can use it' }).click();
+  await button(page, 'Save type').click();
+  await button(page, /No payment.*Retired.*80\.00/).waitFor();
+  assert.equal((await admin.get(`/violations/${id}`)).amount_due_cents, 5000);
   await page.close();
 });
 

@@ -1,12 +1,12 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
+import { copyText } from '../../device/clipboard';
 import Button from '../Button';
 import TextField from '../form/TextField';
 
 /** A link or key to pass on. It can be selected too, for browsers that keep their clipboard shut. */
 export default function CopyField({ label, value, hint }) {
   const [copied, setCopied] = useState(null);
-  const copy = async () => setCopied(await setStringAsync(value).catch(() => false));
+  const copy = async () => setCopied(await copyText(value).catch(() => false));
   return (
     <>
       <TextField

@@ -1,13 +1,11 @@
 import { api } from '../api';
 import { writesOf } from './endpoints';
 
-export const { useAllLotsQuery, useSaveLotMutation, useAllTypesQuery, useSaveTypeMutation, useRemoveTypeMutation } =
-  api.injectEndpoints({
-    endpoints: (build) => ({
-      allLots: build.query({ query: () => ({ url: '/lots', all: true }), providesTags: ['Lot'] }),
-      saveLot: writesOf(build, 'Lot').save('/lots'),
-      allTypes: build.query({ query: () => ({ url: '/violation-types', all: true }), providesTags: ['ViolationType'] }),
-      saveType: writesOf(build, 'ViolationType').save('/violation-types'),
-      removeType: writesOf(build, 'ViolationType', 'Lot').remove('/violation-types'),
-    }),
-  });
+export const { useAllLotsQuery, useSaveLotMutation, useAllTypesQuery, useSaveTypeMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    allLots: build.query({ query: () => ({ url: '/lots', all: true }), providesTags: ['Lot'] }),
+    saveLot: writesOf(build, 'Lot').save('/lots'),
+    allTypes: build.query({ query: () => ({ url: '/violation-types', all: true }), providesTags: ['ViolationType'] }),
+    saveType: writesOf(build, 'ViolationType').save('/violation-types'),
+  }),
+});

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { currentPosition } from '../../../device/location';
-import { useIsWide } from '../../../hooks/useIsWide';
 import { colors, radii } from '../../../theme';
 import Banner from '../../Banner';
 import Button from '../../Button';
 import FieldFrame from '../../form/FieldFrame';
-import IconButton from '../../IconButton';
 import { Area, cornersOf, LotOutlines, MapCanvas, Pin } from '../../map';
 import Text from '../../Text';
 import Toolbar from '../Toolbar';
@@ -17,7 +15,6 @@ const NO_POSITION = 'Your position is not available. Allow location for this app
 
 /** Draws a GeoJSON polygon. `neighbours` are the other lots, which give bearings on a map without tiles. */
 export default function BoundaryField({ value, onChange, error, neighbours }) {
-  const isWide = useIsWide();
   const drawing = useBoundaryDrawing(value, onChange);
   const [typing, setTyping] = useState(false);
   const [lost, setLost] = useState(false);
@@ -45,7 +42,7 @@ export default function BoundaryField({ value, onChange, error, neighbours }) {
           ? 'Tap the map at each corner in turn, or start from where you stand.'
           : `Drag a corner to move it. Tap the map to add one after corner ${selected + 1}.`}
       </Text>
-      <View style={[styles.map, isWide && styles.tall]}>
+      <View style={styles.map}>
         <MapCanvas
           label="Boundary map"
           fit={corners.length > 0 ? corners : neighbours.flatMap((lot) => cornersOf(lot.boundary))}
@@ -67,22 +64,11 @@ export default function BoundaryField({ value, onChange, error, neighbours }) {
             />
           ))}
         </MapCanvas>
-        <Toolbar style={styles.edits}>
-          {drawing.undo ? (
-            <IconButton variant="floating" icon="arrow-undo" label="Undo" onPress={drawing.undo} />
-          ) : null}
-          {corners.length > 0 ? (
-            <IconButton
-              variant="floating"
-              icon="trash-outline"
-              label={`Remove corner ${selected + 1}`}
-              onPress={drawing.removeSelected}
-            />
-          ) : null}
-        </Toolbar>
       </View>
       {lost ? <Banner tone="alert" message={NO_POSITION} /> : null}
       <Toolbar>
+        {drawing.undo ? tool('Undo', 'arrow-undo', drawing.undo) : null}
+        {corners.length > 0 ? tool(`Remove corner ${selected + 1}`, 'trash-outline', drawing.removeSelected) : null}
         {corners.length === 0 ? tool('Square around me', 'scan-outline', fromPosition(drawing.squareAround)) : null}
         {tool('Corner at my position', 'locate-outline', fromPosition(drawing.add))}
         {tool('Type or paste', 'create-outline', () => setTyping(true))}
@@ -98,7 +84,5 @@ export default function BoundaryField({ value, onChange, error, neighbours }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 300, overflow: 'hidden', borderRadius: radii.card, borderWidth: 1, borderColor: colors.outline },
-  tall: { height: 380 },
-  edits: { position: 'absolute', top: 12, left: 12, zIndex: 1 },
+  map: { height: 380, overflow: 'hidden', borderRadius: radii.card, borderWidth: 1, borderColor: colors.outline },
 });

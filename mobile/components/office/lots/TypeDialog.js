@@ -1,9 +1,6 @@
 import { typeRequest } from '@lotwarden/rules/schemas/lots.js';
 import { formatMoney } from '@lotwarden/rules/money.js';
-import { useState } from 'react';
-import { useRemoveTypeMutation, useSaveTypeMutation } from '../../../store/office/lots';
-import Button from '../../Button';
-import ConfirmDialog from '../../ConfirmDialog';
+import { useSaveTypeMutation } from '../../../store/office/lots';
 import Field from '../../form/Field';
 import SwitchField from '../../form/SwitchField';
 import FormDialog from '../FormDialog';
@@ -12,8 +9,6 @@ import MoneyField from '../MoneyField';
 /** Changes `type`, or without one adds a violation type. */
 export default function TypeDialog({ type, onClose }) {
   const [saveType] = useSaveTypeMutation();
-  const [removeType] = useRemoveTypeMutation();
-  const [removing, setRemoving] = useState(false);
   const { id, code = '', label = '', fine_cents = null, active = true } = type ?? {};
 
   return (
@@ -24,7 +19,6 @@ export default function TypeDialog({ type, onClose }) {
       saveTitle="Save type"
       onSave={(values) => saveType({ id, ...values }).unwrap()}
       onClose={onClose}
-      below={type ? <Button title="Delete type" variant="danger" onPress={() => setRemoving(true)} /> : null}
     >
       {(form) => (
         <>
@@ -37,16 +31,15 @@ export default function TypeDialog({ type, onClose }) {
             label="Fine ($)"
             hint={type && `Now ${formatMoney(fine_cents)}. Tickets already issued keep their fine.`}
           />
-          {type ? <Field form={form} name="active" as={SwitchField} label="Officers can use it" /> : null}
-          <ConfirmDialog
-            danger
-            visible={removing}
-            title={`Delete ${label}?`}
-            message="If a ticket has this type, it is retired instead: officers can no longer choose it, and its tickets stay as they are."
-            confirmTitle="Delete or retire"
-            onConfirm={() => removeType(id).unwrap().then(onClose)}
-            onClose={() => setRemoving(false)}
-          />
+          {type ? (
+            <Field
+              form={form}
+              name="active"
+              as={SwitchField}
+              label="Officers can use it"
+              hint="Turn it off to retire the type. Its tickets stay as they are."
+            />
+          ) : null}
         </>
       )}
     </FormDialog>

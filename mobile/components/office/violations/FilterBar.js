@@ -25,24 +25,26 @@ export default function FilterBar({ filters, onChange }) {
           value={filters.q}
           onSearch={(q) => onChange({ q: q || undefined })}
         />
-        <ChoiceField
-          multiple
-          options={NEEDS_REVIEW}
-          value={filters.flag ? ['any'] : []}
-          onChange={([flag]) => onChange({ flag })}
-        />
-        {isWide ? null : (
-          <Button
-            compact
-            variant="secondary"
-            icon="options-outline"
-            title={count ? `Filters (${count})` : 'Filters'}
-            onPress={() => setOpen(true)}
+        <Toolbar>
+          <ChoiceField
+            multiple
+            options={NEEDS_REVIEW}
+            value={filters.flag ? ['any'] : []}
+            onChange={([flag]) => onChange({ flag })}
           />
-        )}
-        {isFiltered(filters) ? (
-          <Button compact variant="text" title="Clear" onPress={() => onChange(NO_FILTERS)} />
-        ) : null}
+          {isWide ? null : (
+            <Button
+              compact
+              variant="secondary"
+              icon="options-outline"
+              title={count ? `Filters (${count})` : 'Filters'}
+              onPress={() => setOpen(true)}
+            />
+          )}
+          {isFiltered(filters) ? (
+            <Button compact variant="text" title="Clear" onPress={() => onChange(NO_FILTERS)} />
+          ) : null}
+        </Toolbar>{' '}
       </Toolbar>
       {isWide ? (
         <Toolbar style={styles.fields}>

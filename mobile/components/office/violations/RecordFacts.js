@@ -20,7 +20,7 @@ export default function RecordFacts({ violation }) {
       <DetailRow icon="calendar-outline" label="Pay by" value={when(violation.due_at)} />
       <DetailRow
         icon="add-circle-outline"
-        label="Late fee"
+        label="Added if late"
         value={late_fee_cents ? formatMoney(late_fee_cents) : null}
       />
       <DetailRow icon="warning-outline" label="Override" value={violation.override_reason} />
