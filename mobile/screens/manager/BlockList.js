@@ -57,7 +57,7 @@ export default function BlockList({ navigation, route }) {
         consequence="Officers will be able to cite this vehicle, unless another entry blocks it."
         onDelete={removeEntry}
       />
-      {dialog === 'add' ? <BlockDialog onClose={close} /> : null}
+      {dialog === 'add' && zone ? <BlockDialog onClose={close} /> : null}
       {dialog === 'import' ? (
         <ImportDialog
           list="block-list"

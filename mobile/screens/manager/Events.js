@@ -28,7 +28,9 @@ export default function Events({ navigation }) {
       <DeletableList
         query={events}
         header={
-          <Text variant="secondary">Nobody is cited in a lot during its event. Times are {zoneName(zone)} time.</Text>
+          <Text variant="secondary">
+            Nobody is cited in a lot during its event. {zone ? `Times are ${zoneName(zone)} time.` : ''}
+          </Text>
         }
         columns={[
           { title: 'Event', flex: 1.8, render: (event) => event.name },
@@ -53,7 +55,7 @@ export default function Events({ navigation }) {
         consequence="Officers will be able to cite in this lot during that time."
         onDelete={removeEvent}
       />
-      {adding ? <EventDialog lots={lots ?? []} onClose={() => setAdding(false)} /> : null}
+      {adding && zone ? <EventDialog lots={lots ?? []} onClose={() => setAdding(false)} /> : null}
     </Screen>
   );
 }

@@ -62,7 +62,7 @@ export default function Permits({ navigation, route }) {
         consequence="Lookups will no longer show it, so the vehicle may be cited."
         onDelete={removePermit}
       />
-      {dialog === 'add' ? <PermitDialog onClose={close} /> : null}
+      {dialog === 'add' && timeZone ? <PermitDialog onClose={close} /> : null}
       {dialog === 'import' ? (
         <ImportDialog
           list="permits"

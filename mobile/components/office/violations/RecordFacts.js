@@ -15,7 +15,11 @@ export default function RecordFacts({ violation }) {
       <DetailRow icon="car-outline" label="Vehicle" value={[color, make].filter(Boolean).join(' ')} />
       <DetailRow icon="time-outline" label="Issued" value={when(violation.issued_at)} />
       <DetailRow icon="cloud-done-outline" label="Received" value={when(violation.received_at)} />
-      <DetailRow icon="cloud-offline-outline" label="Printed as" value={violation.temp_number} />
+      <DetailRow
+        icon="cloud-offline-outline"
+        label="Printed as"
+        value={violation.offline ? violation.temp_number : null}
+      />
       <DetailRow icon="pricetag-outline" label="Fine" value={formatMoney(fine_cents)} />
       <DetailRow icon="calendar-outline" label="Pay by" value={when(violation.due_at)} />
       <DetailRow

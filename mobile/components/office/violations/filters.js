@@ -12,6 +12,6 @@ export const isFiltered = (filters) => ALL_FILTERS.some((name) => filters[name])
 /** The API's query for the filters. `from` and `to` are whole days in the operator's zone. */
 export function queryOf({ q, flag, status, lot_id, officer_id, from, to }, zone) {
   // A date field passes through years such as 0020 while it is typed.
-  const edge = (day, which) => (DAY.test(day) ? instantOfWallClock(day, zone, which) : undefined);
+  const edge = (day, which) => (zone && DAY.test(day) ? instantOfWallClock(day, zone, which) : undefined);
   return { q, flag, status, lot_id, officer_id, from: edge(from, 'start'), to: edge(to, 'end') };
 }
