@@ -60,7 +60,7 @@ export default function MapWithPanel({ name, open, onOpenChange, renderMap, chil
     <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       {renderMap(insets)}
       <View style={[styles.card, { bottom: floor }, open ? { top: top + space.sm } : { height: closed || undefined }]}>
-        <View onLayout={({ nativeEvent }) => open || setPinned(nativeEvent.layout.height)}>
+        <View onLayout={({ nativeEvent }) => (open && controls) || setPinned(nativeEvent.layout.height)}>
           <View style={styles.heading} {...swipe.panHandlers}>
             <View style={styles.fill}>{heading}</View>
             <IconButton

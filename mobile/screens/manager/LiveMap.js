@@ -13,17 +13,22 @@ import LoadError from '../../components/LoadError';
 import { cornersOf, LotOutlines, MapCanvas } from '../../components/map';
 import MapWithPanel from '../../components/map/MapWithPanel';
 import Screen from '../../components/Screen';
-import { selectLots } from '../../store/reference/selectors';
+import { selectLots, selectOperator, selectTypes } from '../../store/reference/selectors';
 
 /** Officers this close together would still share a pin after zooming in on them. */
 const SAME_SPOT_M = 25;
+
+/** A new operator has nobody to watch yet, so the card with its first steps starts open. */
+const selectIsUnready = (state) =>
+  Boolean(selectOperator(state)) && (selectLots(state).length === 0 || selectTypes(state).length === 0);
 
 export default function LiveMap({ navigation, route: { params } }) {
   const lotId = params?.lot_id;
   const [group, setGroup] = useState();
   const [search, setSearch] = useState('');
   const [crowd, setCrowd] = useState(null);
-  const [open, setOpen] = useState(false);
+  const isUnready = useSelector(selectIsUnready);
+  const [chosenOpen, setOpen] = useState(null);
   const { query, now, onShift, shown } = useLiveOfficers({ lotId, group, search });
   const allLots = useSelector(selectLots);
   const lots = useMemo(() => allLots.filter((lot) => !lotId || lot.id === lotId), [allLots, lotId]);
@@ -64,7 +69,7 @@ export default function LiveMap({ navigation, route: { params } }) {
     <Screen layout="fill">
       <MapWithPanel
         name="list and filters"
-        open={open}
+        open={chosenOpen ?? isUnready}
         onOpenChange={setOpen}
         heading={
           <LiveHeading
