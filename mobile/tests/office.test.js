@@ -1,5 +1,7 @@
 import { eventually, LOT_CENTRE, phone, renderApp, seedOperator, withServer } from './support/app';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+
 const server = withServer();
 
 async function openAsAdmin(title) {
