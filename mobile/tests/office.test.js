@@ -1,10 +1,4 @@
-import { Platform } from 'react-native';
 import { eventually, LOT_CENTRE, phone, renderApp, seedOperator, withServer } from './support/app';
-
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
-// Under the iOS preset this file does not finish, for a cause that is not known.
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 const server = withServer();
 
@@ -16,7 +10,7 @@ async function openAsAdmin(title) {
   return { ...seed, ...app };
 }
 
-testOnAndroid('a violation is exported, opened and voided', async () => {
+test('a violation is exported, opened and voided', async () => {
   const { manager, cite } = await seedOperator(server);
   const { number } = await cite({ plate: 'WRONG1', ...LOT_CENTRE });
   const { screen, press, type } = await renderApp(manager);
@@ -31,7 +25,7 @@ testOnAndroid('a violation is exported, opened and voided', async () => {
   expect(await screen.findByText(/Wrong car/)).toBeOnTheScreen();
 });
 
-testOnAndroid('a block list is imported from a file on the phone', async () => {
+test('a block list is imported from a file on the phone', async () => {
   const { screen, press } = await openAsAdmin('Block list');
   phone.pickedFile = { name: 'list.csv', mimeType: 'text/csv', bytes: Buffer.from('Plate;State;Reason\nA1;CA;Café') };
   await press('Import');
@@ -40,14 +34,14 @@ testOnAndroid('a block list is imported from a file on the phone', async () => {
   expect(await screen.findByText('Café')).toBeOnTheScreen();
 });
 
-testOnAndroid('an event without times says what is missing', async () => {
+test('an event without times says what is missing', async () => {
   const { screen, press } = await openAsAdmin('Events');
   await press('Add event');
   await press('Save event');
   expect(await screen.findAllByText('Choose a date and time.')).toHaveLength(2);
 });
 
-testOnAndroid('a permit is added', async () => {
+test('a permit is added', async () => {
   const { screen, press, type } = await openAsAdmin('Permits');
   await press('Add permit');
   await type('Plate', 'month 1');
@@ -55,7 +49,7 @@ testOnAndroid('a permit is added', async () => {
   expect(await screen.findByText(/^MONTH1/)).toBeOnTheScreen();
 });
 
-testOnAndroid('a lot is added from typed corners', async () => {
+test('a lot is added from typed corners', async () => {
   const { screen, press, type } = await openAsAdmin('Lots & rules');
   await press('Add lot');
   await type('Name', 'South Lot');
@@ -66,7 +60,7 @@ testOnAndroid('a lot is added from typed corners', async () => {
   expect(await screen.findByText('South Lot')).toBeOnTheScreen();
 });
 
-testOnAndroid('an invitation’s link is copied', async () => {
+test('an invitation’s link is copied', async () => {
   const { press, type, operator } = await openAsAdmin('Team');
   await press('Invite');
   await type('Full name', 'Second Officer');
@@ -76,7 +70,7 @@ testOnAndroid('an invitation’s link is copied', async () => {
   expect(await eventually(() => phone.clipboard)).toContain('/app/invite?token=');
 });
 
-testOnAndroid('a setting is saved', async () => {
+test('a setting is saved', async () => {
   const { screen, press, type, admin } = await openAsAdmin('Settings');
   await type('Late fee ($)', '12.50');
   await press('Save settings');

@@ -4,8 +4,6 @@ import { openShift, pingAt, sendPings, walkShift } from '../../e2e/support/walke
 import { phone, renderApp, seedOperator, withServer } from './support/app';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
-// Android's picker asks for its native module as soon as it is loaded. No date is picked here.
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 
 const server = withServer();
 const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });

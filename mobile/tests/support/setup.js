@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 import { installNetwork } from './native/network';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./native/asyncStorage'));
+// Android's picker asks for its native module as soon as it is loaded. No test picks a date.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-clipboard', () => require('./native/outputs').clipboard);
 jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
