@@ -29,6 +29,17 @@ function prepare(connection, sql) {
   };
 }
 
+const STATISTICS_EVERY_MS = 30_000;
+
+/** Query plans go by table sizes, which SQLite measures again only when asked, and only if they changed tenfold. */
+function refreshStatistics(connection) {
+  try {
+    if (!connection.inTransaction) connection.pragma('optimize = 0x10012');
+  } catch {
+    // The disk is full or the connection is busy. The next round tries again.
+  }
+}
+
 class AtomicMigrations extends SqliteAdapter {
   get supportsTransactionalDdl() {
     return true;
@@ -37,8 +48,12 @@ class AtomicMigrations extends SqliteAdapter {
 
 export function sqliteDialect(file, { readonly = false } = {}) {
   const connection = new Database(file, { readonly, timeout: 10_000 });
-  if (!readonly)
-    for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'optimize = 0x10002']) connection.pragma(pragma);
+  if (!readonly) for (const pragma of ['journal_mode = WAL', 'synchronous = FULL']) connection.pragma(pragma);
+  const upkeep = readonly ? undefined : setInterval(refreshStatistics, STATISTICS_EVERY_MS, connection).unref();
+  const close = () => {
+    clearInterval(upkeep);
+    connection.close();
+  };
   const statements = new LRUCache({
     max: 500,
     maxSize: 500_000,
@@ -46,7 +61,7 @@ export function sqliteDialect(file, { readonly = false } = {}) {
     memoMethod: (sql) => prepare(connection, sql),
   });
   const dialect = new SqliteDialect({
-    database: { prepare: (sql) => statements.memo(sql), close: () => connection.close() },
+    database: { prepare: (sql) => statements.memo(sql), close },
   });
   dialect.createAdapter = () => new AtomicMigrations();
   return dialect;

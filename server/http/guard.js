@@ -31,21 +31,22 @@ function claimsOf(context, token) {
   }
 }
 
+// A subquery, not a join: with statistics from when the team was small, SQLite would scan every user.
 const userOfSession = prepared((scope, $) =>
   scope
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select(['users.id', 'users.operator_id', 'role', 'full_name', 'lot_ids', 'sessions.id as session_id'])
-    .where('sessions.id', '=', $.sid)
-    .where('active', '=', true),
+    .selectFrom('users')
+    .select(['id', 'operator_id', 'role', 'full_name', 'lot_ids', 'active'])
+    .where('id', '=', scope.selectFrom('sessions').select('user_id').where('sessions.id', '=', $.sid)),
 );
 
 /** The user is read afresh on every call, so that a sign-out, a new role or a deactivation holds at once on every server. */
 export async function scopeOfToken(context, token) {
   const claims = claimsOf(context, token);
   const scope = scopeFor(context, claims.oid);
-  [scope.user] = await scope.run(userOfSession, claims);
-  if (!scope.user) throw unauthorized();
+  const [user] = await scope.run(userOfSession, claims);
+  if (!user?.active) throw unauthorized();
+  user.session_id = claims.sid;
+  scope.user = user;
   return scope;
 }
 
