@@ -20,7 +20,6 @@ function matchesLockFile() {
     ([name, wanted]) =>
       !name.includes('node_modules/') ||
       wanted.optional ||
-      wanted.extraneous ||
       (name in installed && installed[name].version === wanted.version),
   );
 }
