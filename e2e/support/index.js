@@ -1,19 +1,17 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import axe from 'axe-core';
 import { chromium } from 'playwright-core';
 import sharp from 'sharp';
 import { findChromium } from '../../scripts/lib/chromium.js';
+import { ROOT } from '../../scripts/lib/run.js';
 import { ensureBuilt } from '../../scripts/lib/webBuilds.js';
 import { LOT_CENTRE } from './seed.js';
 import { spawnServer } from './serverProcess.js';
 
-export { apiClient, LOT_CENTRE, PASSWORD, seedOperator } from './seed.js';
-export { eventually, SETUP_TOKEN } from './serverProcess.js';
-
-const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export { apiClient, LOT_CENTRE, PASSWORD, seedOperator, SETUP_TOKEN } from './seed.js';
+export { eventually } from './serverProcess.js';
 
 const DEVICES = {
   phone: { viewport: { width: 390, height: 844 }, hasTouch: true },

@@ -1,6 +1,6 @@
 // Shared with the app's Jest tests.
-import { randomUUID } from 'node:crypto';
 import { planeAt } from '../../rules/tracking/geo.js';
+import { draftIn } from '../../server/test/support/operator.js';
 import { LOT_CENTRE } from './seed.js';
 
 const { toPosition } = planeAt(LOT_CENTRE);
@@ -26,9 +26,11 @@ export async function walkShift({ officer, lot, type }) {
 
   const violations = [];
   for (const [index, { lat, lng, recorded_at }] of [runs[0][0], runs[0][4]].entries()) {
-    const ticket = { client_uuid: randomUUID(), shift_id: shift.id, lot_id: lot.id, type_id: type.id, state: 'CA' };
     violations.push(
-      await officer.post('/violations', { ...ticket, plate: `WALK${index + 1}`, lat, lng, issued_at: recorded_at }),
+      await officer.post(
+        '/violations',
+        draftIn(shift, type, { plate: `WALK${index + 1}`, lat, lng, issued_at: recorded_at }),
+      ),
     );
   }
   await officer.post(`/shifts/${shift.id}/end`, { ended_at: iso(start + 900_000) });

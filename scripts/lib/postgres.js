@@ -23,6 +23,16 @@ async function execute(url, statement) {
   return client.query(statement).finally(() => client.end());
 }
 
+/** A new, empty database beside the one at `url`. */
+export async function createDatabase(url) {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await execute(url, `create database ${name}`);
+  return {
+    url: Object.assign(new URL(url), { pathname: name }).href,
+    drop: () => execute(url, `drop database ${name} with (force)`),
+  };
+}
+
 /** A throwaway PostgreSQL on a free loopback port. */
 export async function startPostgres() {
   const programs = findPostgres();
@@ -37,8 +47,7 @@ export async function startPostgres() {
   await promisify(execFile)(path.join(programs, 'initdb'), layout, options);
 
   const [port] = await freePorts(1);
-  const urlOf = (database) => `postgres://lotwarden@127.0.0.1:${port}/${database}`;
-  const url = urlOf('postgres');
+  const url = `postgres://lotwarden@127.0.0.1:${port}/postgres`;
   // Without fsync a commit still survives a crash of PostgreSQL, though not of the machine.
   const tuning = ['listen_addresses=127.0.0.1', 'unix_socket_directories=', 'max_connections=300', 'fsync=off'];
   const launch = () =>
@@ -56,12 +65,7 @@ export async function startPostgres() {
 
   return {
     url,
-    /** Resolves to the address of a new, empty database. */
-    async createDatabase() {
-      const name = `test_${randomUUID().replaceAll('-', '')}`;
-      await execute(url, `create database ${name}`);
-      return urlOf(name);
-    },
+    createDatabase: async () => (await createDatabase(url)).url,
     crash: () => service.stop(),
     async startAgain() {
       service = await launch();

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { folderFor, startServerProcess } from '../../server/test/faults/support/serverProcess.js';
-import { assertHoldsExactly, keepWorking, newOperator } from '../../server/test/faults/support/work.js';
+import { assertHoldsExactly, keepWorking, operatorAtWork } from '../../server/test/faults/support/work.js';
 import { npm, ROOT, run } from '../lib/run.js';
 
 const BUILD_TOOLS = ['expo', 'react-native', 'metro', 'vite', 'jest', 'eslint'];
@@ -33,10 +33,10 @@ export async function assertInstallsAndServes(t, source, flags = []) {
 
   const lotwarden = path.join(prefix, 'bin/lotwarden');
   const server = await startServerProcess(t, {}, [lotwarden, 'start']);
-  const operator = await newOperator(server.url);
+  const operator = await operatorAtWork(server);
   await assertPageLoads(`${server.url}/app/`);
   await assertPageLoads(`${server.url}/p/${operator.slug}`);
-  const work = keepWorking(operator, () => server.url);
+  const work = keepWorking(operator, () => server);
   await work.advance(1);
   const acknowledged = await work.finish();
 
@@ -44,7 +44,7 @@ export async function assertInstallsAndServes(t, source, flags = []) {
   await run(lotwarden, ['backup', 'backup.tar.gz'], { cwd: prefix, env: server.env });
   await run(lotwarden, ['restore', 'backup.tar.gz'], { cwd: prefix, env: { DATA_DIR } });
   const restored = await startServerProcess(t, { DATA_DIR }, [lotwarden, 'start']);
-  await assertHoldsExactly(restored.url, operator.token, acknowledged);
+  await assertHoldsExactly(restored, operator.token, acknowledged);
   return installed;
 }
 

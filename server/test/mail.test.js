@@ -85,14 +85,14 @@ test('a mail fails after three retries, and only its own operator can resend it'
 });
 
 test('the mail of a sender that went silent is taken over once its claim ends', async (t) => {
-  const { server, seen, skipWaitAfter, delivery } = await setUp(t, 3);
+  const { server, seen, mail, skipWaitAfter, delivery } = await setUp(t, 3);
   await skipWaitAfter(1);
   await skipWaitAfter(2);
   await eventually(() => assert.equal(seen.tries, 3));
   t.mock.timers.enable({ apis: ['setInterval'] });
   // This sender's clock is ahead, so the mail is due for it alone.
   let hasClaimed = false;
-  const send = () => new Promise(() => (hasClaimed = true));
+  const send = ({ id }) => new Promise(() => (hasClaimed ||= id === mail.id));
   const silent = createMailSender({ ...server.context, now: () => server.clock.now() + HOUR, mail: { send } });
   await eventually(() => {
     silent.sendDue();

@@ -51,7 +51,7 @@ export function createMailSender({ db, mail, now, log }) {
     const row = await claim(id);
     if (!row) return;
     const renew = () => update(db, row, { next_attempt_at: instant(CLAIM_MS) }).catch(report);
-    const renewal = setInterval(renew, CLAIM_MS / 3);
+    const renewal = setInterval(renew, CLAIM_MS / 3).unref();
     try {
       await mail.send({ id, fromName: name, to: row.recipient, subject: row.subject, text: row.text }).then(
         () => recordSuccess(row),

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { formOf } from '../../cli/demo/apiClient.js';
+import { image } from '../support/index.js';
 import { ENGINES, startServerProcess } from './support/serverProcess.js';
-import { newOperator, newUser, noisePhoto } from './support/work.js';
+import { operatorAtWork } from './support/work.js';
 
 const ODD_TEXT = ['', ' ', 'a\0b', '\ud800', "O'Neil %_\\", '__proto__', 'x'.repeat(5000)];
 const ODD_TIMES = ['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '2027-02-30T00:00:00Z'];
@@ -45,12 +46,12 @@ for (const engine of ENGINES) {
     const server = await startServerProcess(t, await engine.emptyDatabase(t));
     const document = await (await fetch(`${server.url}/openapi.json`)).json();
 
-    const operator = await newOperator(server.url);
+    const operator = await operatorAtWork(server);
     const { client_uuid: _once, ...ticket } = operator.draft();
     const violation = await operator.admin.post('/violations', operator.draft());
-    const user = await newUser(server.url, operator, 'officer');
+    const user = await operator.addUser('officer');
     const ids = { lots: ticket.lot_id, shifts: ticket.shift_id, violations: violation.id, users: user.id };
-    const photo = await noisePhoto();
+    const photo = new Blob([await image()]);
 
     for (const [path, operations] of Object.entries(document.paths)) {
       const known = {

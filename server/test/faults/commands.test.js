@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { apiAt } from '../../cli/demo/apiClient.js';
+import { client } from '../support/index.js';
 import { FIXTURES, lotwarden } from './support/lotwarden.js';
 import { ENGINES, folderFor, startServerProcess } from './support/serverProcess.js';
-import { assertHoldsExactly, keepWorking, newOperator } from './support/work.js';
+import { assertHoldsExactly, keepWorking, operatorAtWork } from './support/work.js';
 
 async function restoredServer(t, engine, archive) {
   const settings = { DATA_DIR: folderFor('restored'), ...(await engine.emptyDatabase(t)) };
@@ -16,14 +16,14 @@ async function restoredServer(t, engine, archive) {
 for (const engine of ENGINES) {
   test(`a running server's backup moves from SQLite to ${engine.name} and back`, engine.options, async (t) => {
     let server = await startServerProcess(t);
-    const operator = await newOperator(server.url);
+    const operator = await operatorAtWork(server);
     const acknowledged = [];
     for (const target of [engine, ENGINES[0]]) {
-      acknowledged.push(...(await keepWorking(operator, () => server.url).finish()));
+      acknowledged.push(...(await keepWorking(operator, () => server).finish()));
       const archive = path.join(folderFor('backup'), 'backup.tar.gz');
       await lotwarden(server.env, 'backup', archive);
       server = await restoredServer(t, target, archive);
-      await assertHoldsExactly(server.url, operator.token, acknowledged);
+      await assertHoldsExactly(server, operator.token, acknowledged);
     }
   });
 
@@ -32,19 +32,19 @@ for (const engine of ENGINES) {
       const { signIn, acknowledged } = JSON.parse(
         fs.readFileSync(path.join(FIXTURES, name.replace('.tar.gz', '.json'))),
       );
-      const { url } = await restoredServer(t, engine, path.join(FIXTURES, name));
-      await assertHoldsExactly(url, (await apiAt(url).post('/auth/login', signIn)).token, acknowledged);
+      const server = await restoredServer(t, engine, path.join(FIXTURES, name));
+      await assertHoldsExactly(server, (await client(server).post('/auth/login', signIn)).token, acknowledged);
     }
   });
 }
 
 test('reset-password prints a link that lets a locked-out admin in', async (t) => {
   const server = await startServerProcess(t);
-  const { signIn } = await newOperator(server.url);
+  const { signIn } = await operatorAtWork(server);
   const { stdout } = await lotwarden(server.env, 'reset-password', signIn.email.toUpperCase());
   const invite_token = new URL(stdout.match(/http\S+/)[0]).searchParams.get('token');
   const password = 'another long passphrase';
-  await apiAt(server.url).post('/auth/accept-invite', { invite_token, password });
-  assert.equal((await apiAt(server.url).post('/auth/login', { ...signIn, password })).role, 'admin');
+  await client(server).post('/auth/accept-invite', { invite_token, password });
+  assert.equal((await client(server).post('/auth/login', { ...signIn, password })).role, 'admin');
   await assert.rejects(lotwarden(server.env, 'reset-password', 'nobody@example.com'), /user/);
 });

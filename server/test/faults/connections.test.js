@@ -5,13 +5,13 @@ import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { createFiles } from '../../adapters/files/index.js';
-import { formOf } from '../../cli/demo/apiClient.js';
+import { eventually, form, image } from '../support/index.js';
 import { healthOf, startServerProcess } from './support/serverProcess.js';
-import { eventually, newOperator, noisePhoto } from './support/work.js';
+import { operatorAtWork } from './support/work.js';
 
 /** Sends half of a photo, once the server has taken up the request. */
 async function beginUpload(url, token, photo) {
-  const encoded = new Response(formOf({ photo }));
+  const encoded = new Response(form({ photo }));
   const body = Buffer.from(await encoded.arrayBuffer());
   const request = http.request(url, {
     method: 'POST',
@@ -33,7 +33,7 @@ async function beginUpload(url, token, photo) {
 
 async function ticketOnNewServer(t) {
   const server = await startServerProcess(t);
-  const { admin, token, draft } = await newOperator(server.url);
+  const { admin, token, draft } = await operatorAtWork(server);
   const { id } = await admin.post('/violations', draft());
   const photoIds = async () => (await admin.get(`/violations/${id}`)).photos.map((photo) => photo.id);
   return { server, admin, token, photoIds, path: `/violations/${id}/photos` };
@@ -41,20 +41,20 @@ async function ticketOnNewServer(t) {
 
 test('an upload cut short leaves nothing behind, and can be sent again', async (t) => {
   const { server, admin, token, photoIds, path } = await ticketOnNewServer(t);
-  const photo = await noisePhoto(900);
+  const photo = await image(900, 900);
   for (let attempt = 0; attempt < 20; attempt += 1) (await beginUpload(server.url + path, token, photo)).cut();
-  const halfAFile = new Blob([photo.slice(0, photo.size >> 1)], { type: photo.type });
-  await assert.rejects(admin.post(path, formOf({ photo: halfAFile })), { status: 400 });
+  const halfAFile = photo.subarray(0, photo.length >> 1);
+  await assert.rejects(admin.post(path, form({ photo: halfAFile })), { status: 400 });
   assert.deepEqual(await photoIds(), []);
   assert.deepEqual(await Readable.from(createFiles(server.env).list()).toArray(), []);
 
-  const { id } = await admin.post(path, formOf({ photo }));
+  const { id } = await admin.post(path, form({ photo }));
   assert.deepEqual(await photoIds(), [id]);
 });
 
 test('a stop signal lets a request in progress finish, then ends the process cleanly', async (t) => {
   const { server, token, photoIds, path } = await ticketOnNewServer(t);
-  const upload = await beginUpload(server.url + path, token, await noisePhoto(900));
+  const upload = await beginUpload(server.url + path, token, await image(900, 900));
   const exitCode = server.stop('SIGTERM');
   await eventually(async () => assert.notEqual(await healthOf(server.url).catch(() => 'closed'), 200));
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eventually } from '../support/index.js';
 import { ENGINES, healthOf, NEEDS_POSTGRES, postgresFor, startServerProcess } from './support/serverProcess.js';
-import { assertHoldsExactly, eventually, keepWorking, newOperator } from './support/work.js';
+import { assertHoldsExactly, keepWorking, operatorAtWork } from './support/work.js';
 
 for (const engine of ENGINES) {
   test(
@@ -9,14 +10,14 @@ for (const engine of ENGINES) {
     engine.options,
     async (t) => {
       const server = await startServerProcess(t, await engine.emptyDatabase(t));
-      const operator = await newOperator(server.url);
-      const work = keepWorking(operator, () => server.url);
+      const operator = await operatorAtWork(server);
+      const work = keepWorking(operator, () => server);
       for (const tickets of [3, 7, 1, 11]) {
         await work.advance(tickets);
         await server.stop('SIGKILL');
         await server.startAgain();
       }
-      await assertHoldsExactly(server.url, operator.token, await work.finish());
+      await assertHoldsExactly(server, operator.token, await work.finish());
     },
   );
 }
@@ -24,8 +25,8 @@ for (const engine of ENGINES) {
 test('the server rides out a crash of PostgreSQL, and /health says so meanwhile', NEEDS_POSTGRES, async (t) => {
   const postgres = await postgresFor(t);
   const server = await startServerProcess(t, { DATABASE_URL: postgres.url });
-  const operator = await newOperator(server.url);
-  const work = keepWorking(operator, () => server.url);
+  const operator = await operatorAtWork(server);
+  const work = keepWorking(operator, () => server);
   for (const tickets of [5, 9]) {
     await work.advance(tickets);
     await postgres.crash();
@@ -36,5 +37,5 @@ test('the server rides out a crash of PostgreSQL, and /health says so meanwhile'
     await eventually(async () => assert.equal(await healthOf(server.url), 200));
   }
   await work.advance(5);
-  await assertHoldsExactly(server.url, operator.token, await work.finish());
+  await assertHoldsExactly(server, operator.token, await work.finish());
 });

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import { test } from 'node:test';
-import { formOf } from '../../cli/demo/apiClient.js';
+import { eventually, form, image } from '../support/index.js';
 import { folderFor, healthOf, SERVER_COMMAND, startServerProcess } from './support/serverProcess.js';
-import { assertHoldsExactly, eventually, keepWorking, newOperator, noisePhoto, sendPayment } from './support/work.js';
+import { assertHoldsExactly, keepWorking, operatorAtWork, payInFull } from './support/work.js';
 
 const DATA_DIR = folderFor('disk');
 
@@ -20,11 +20,11 @@ const skip = spawnSync(program, trial).status !== 0 && 'this system lets no test
 
 test('a full disk refuses writes, keeps reads going, and needs no restart once there is room', { skip }, async (t) => {
   const server = await startServerProcess(t, { DATA_DIR }, onSmallDisk(SERVER_COMMAND));
-  const operator = await newOperator(server.url);
+  const operator = await operatorAtWork(server);
   const { admin } = operator;
   const violation = await admin.post('/violations', operator.draft());
-  const upload = [`/violations/${violation.id}/photos`, formOf({ photo: await noisePhoto() })];
-  const work = keepWorking(operator, () => server.url);
+  const upload = [`/violations/${violation.id}/photos`, form({ photo: await image() })];
+  const work = keepWorking(operator, () => server);
   await work.advance(6);
 
   const ballast = `/proc/${server.pid()}/root${DATA_DIR}/ballast`;
@@ -42,9 +42,6 @@ test('a full disk refuses writes, keeps reads going, and needs no restart once t
   await eventually(async () => assert.equal(await healthOf(server.url), 200));
   await work.advance(6);
   const photo = await admin.post(...upload);
-  await sendPayment(server.url, violation);
-  await assertHoldsExactly(server.url, operator.token, [
-    ...(await work.finish()),
-    { ...violation, photo_id: photo.id },
-  ]);
+  await payInFull(server, violation);
+  await assertHoldsExactly(server, operator.token, [...(await work.finish()), { ...violation, photo_id: photo.id }]);
 });

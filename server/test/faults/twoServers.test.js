@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
 import { io } from 'socket.io-client';
 import { findSeaweed, startSeaweed } from '../../../scripts/lib/seaweed.js';
-import { apiAt } from '../../cli/demo/apiClient.js';
+import { client, eventually, PASSWORD } from '../support/index.js';
 import { folderFor, NEEDS_POSTGRES, postgresFor, startServerProcess } from './support/serverProcess.js';
-import { assertHoldsExactly, eventually, keepWorking, newOperator, newUser, PASSWORD } from './support/work.js';
+import { assertHoldsExactly, keepWorking, operatorAtWork } from './support/work.js';
 
 async function sharedFiles(t) {
   if (!findSeaweed()) return { DATA_DIR: folderFor('shared') };
@@ -48,9 +48,9 @@ test('two servers on one PostgreSQL', NEEDS_POSTGRES, async (t) => {
   const settings = { DATABASE_URL: postgres.url, SMTP_URL: mail.url, ...files };
   // Started together on an empty database, they race to migrate it and to make its secrets.
   const [a, b] = await Promise.all([startServerProcess(t, settings), startServerProcess(t, settings)]);
-  const operator = await newOperator(a.url);
+  const operator = await operatorAtWork(a);
   let turn = 0;
-  const either = () => [a, b][turn++ % 2].url;
+  const either = () => [a, b][turn++ % 2];
   const statusOf = (call) =>
     call.then(
       () => 200,
@@ -69,18 +69,18 @@ test('two servers on one PostgreSQL', NEEDS_POSTGRES, async (t) => {
   await t.test('a manager on one sees pings that the other took', assertPositionsCross);
 
   await t.test('deactivating on one shuts the user out of the other, socket included', async (subtest) => {
-    const manager = await newUser(b.url, operator, 'manager');
+    const manager = await operator.addUser('manager');
     const { socket } = await watch(subtest, b.url, manager.token);
-    await apiAt(b.url, manager.token).get('/live');
+    await client(b, manager.token).get('/live');
     await operator.admin.patch(`/users/${manager.id}`, { active: false });
-    await assert.rejects(apiAt(b.url, manager.token).get('/live'), { status: 401 });
+    await assert.rejects(client(b, manager.token).get('/live'), { status: 401 });
     await eventually(() => assert.ok(socket.disconnected));
   });
 
   await t.test('each mail is sent once', async () => {
     const invited = Array.from({ length: 12 }, (_, index) => `invited${index}@${operator.slug}.example`);
     const invite = (email) =>
-      apiAt(either(), operator.token).post('/users', { email, full_name: 'Invited', role: 'officer' });
+      client(either(), operator.token).post('/users', { email, full_name: 'Invited', role: 'officer' });
     await Promise.all(invited.map(invite));
     const received = () => mail.recipients.filter((address) => invited.includes(address)).sort();
     await eventually(() => assert.ok(new Set(received()).size === invited.length));
@@ -91,9 +91,11 @@ test('two servers on one PostgreSQL', NEEDS_POSTGRES, async (t) => {
   });
 
   await t.test('one ticket sent to both at once gets one number', async () => {
-    const { token, draft } = await newOperator(a.url);
+    const { token, draft } = await operatorAtWork(a);
     for (const ticket of Array.from({ length: 10 }, draft)) {
-      const [first, second] = await Promise.all([a, b].map(({ url }) => apiAt(url, token).post('/violations', ticket)));
+      const [first, second] = await Promise.all(
+        [a, b].map((server) => client(server, token).post('/violations', ticket)),
+      );
       assert.equal(first.number, second.number);
     }
   });
@@ -105,7 +107,7 @@ test('two servers on one PostgreSQL', NEEDS_POSTGRES, async (t) => {
     await work.advance(10);
     await a.startAgain();
     await work.advance(10);
-    await assertHoldsExactly(b.url, operator.token, await work.finish());
+    await assertHoldsExactly(b, operator.token, await work.finish());
   });
 
   await t.test('positions cross again after PostgreSQL restarts', async (subtest) => {
@@ -115,15 +117,15 @@ test('two servers on one PostgreSQL', NEEDS_POSTGRES, async (t) => {
   });
 
   await t.test('failed finds are counted together', async () => {
-    const find = () => apiAt(either()).post(`/portal/${operator.slug}/find`, { number: 'V-00-000000', plate: 'NONE' });
+    const find = () => client(either()).post(`/portal/${operator.slug}/find`, { number: 'V-00-000000', plate: 'NONE' });
     const statuses = await Promise.all(Array.from({ length: 14 }, () => statusOf(find())));
     assert.deepEqual(statuses.sort(), [...Array(10).fill(404), ...Array(4).fill(429)]);
   });
 
   await t.test('failed sign-ins on one count on the other', async () => {
-    const { email } = await newUser(a.url, operator, 'officer');
-    const signIn = (url, password) => statusOf(apiAt(url).post('/auth/login', { email, password }));
-    await eventually(async () => assert.equal(await signIn(a.url, 'not the password'), 429));
-    assert.equal(await signIn(b.url, PASSWORD), 429);
+    const { email } = await operator.addUser('officer');
+    const signIn = (server, password) => statusOf(client(server).post('/auth/login', { email, password }));
+    await eventually(async () => assert.equal(await signIn(a, 'not the password'), 429));
+    assert.equal(await signIn(b, PASSWORD), 429);
   });
 });

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { signWebhook } from '../../adapters/payment/signature.js';
-import { client, form } from './index.js';
+import { client, form } from './client.js';
+import { sendPayment } from './webhook.js';
 
 export const DRIVER_EMAIL = 'driver@example.com';
 
@@ -13,12 +12,7 @@ export async function newDriver(server, op, fields) {
   const record = () => op.manager.get(`/violations/${violation.id}`);
 
   async function pay(amount_cents) {
-    const body = JSON.stringify({ provider_ref: randomUUID(), amount_cents, violation_id: violation.id });
-    const headers = {
-      'content-type': 'application/json',
-      'x-signature': signWebhook(server.context.secrets.webhook, body),
-    };
-    await fetch(`${server.url}/webhooks/payment`, { method: 'POST', headers, body });
+    await sendPayment(server, violation, amount_cents);
     return record();
   }
 
