@@ -28,6 +28,16 @@ export const formatDate = formatter('date', { year: 'numeric', month: 'short', d
 export const formatDateTime = (instant, timeZone) =>
   `${formatDate(instant, timeZone)}, ${formatTime(instant, timeZone)}`;
 
+/** For drivers, who may read it anywhere: "Jan 6, 2027, 2:45 PM PST". */
+export const formatMoment = formatter('moment', {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZoneName: 'short',
+});
+
 const numericDate = formatter('day', { year: 'numeric', month: '2-digit', day: '2-digit' });
 
 /** The calendar day as YYYY-MM-DD. */

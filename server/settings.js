@@ -41,13 +41,10 @@ const schema = z
     }
   });
 
-export class SettingsError extends Error {}
-
 /** Validated settings from environment variables. A blank variable counts as unset. */
 export function readSettings(env) {
   const { data, error } = schema.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '')));
-  if (error)
-    throw new SettingsError(error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'));
+  if (error) throw new Error(error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'));
   return {
     ...data,
     DATA_DIR: path.resolve(data.DATA_DIR),

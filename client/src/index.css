@@ -1,8 +1,8 @@
 :root {
-  /* OperatorFrame replaces the three brand colours with the operator's own. */
-  --color-brand: #512da8;
+  /* OperatorFrame replaces the three brand colours with the operator's own. Until then they are neutral. */
+  --color-brand: #4f4b5c;
   --color-on-brand: #fff;
-  --color-brand-text: #512da8;
+  --color-brand-text: #4f4b5c;
 
   --color-page: #f0f2f5;
   --color-card: #fff;

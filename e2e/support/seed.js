@@ -35,7 +35,7 @@ export async function seedOperator(server) {
   ]);
 
   /** Issues a violation as the manager, in a shift of its own, so that `issued_at` may be long past. */
-  async function cite(fields) {
+  async function cite(fields = {}) {
     const issued_at = fields.issued_at ?? new Date().toISOString();
     const shift = await manager.post('/shifts', { lot_id: lot.id, tracking: false, started_at: issued_at });
     const violation = await manager.post('/violations', draftIn(shift, type, { issued_at, ...fields }));

@@ -4,7 +4,7 @@ import { cents, code, flag, id, latitude, line, list, longitude, optional } from
 
 const position = z.tuple([longitude, latitude], z.number(), 'A corner is [longitude, latitude].');
 
-export const boundary = z
+const boundary = z
   .object(
     {
       type: z.literal('Polygon', 'A boundary is a GeoJSON Polygon.'),

@@ -1,19 +1,35 @@
+import { execFile } from 'node:child_process';
 import { pipeline } from 'node:stream/promises';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { invalid, notFound, tooLarge } from './errors.js';
+import { toJpeg } from './jpeg.js';
 
 const MAX_MEGAPIXELS = 64;
 const FORMATS = ['jpeg', 'png', 'webp', 'heif'];
+const HEIC_PROGRAM = fileURLToPath(new URL('heicToJpeg.js', import.meta.url));
+const HEIC_LIMITS = { timeout: 120_000, maxBuffer: 64 * 2 ** 20 };
 
 sharp.cache(false);
 
 const notAnImage = () => invalid('That file is not a complete JPEG, PNG, WebP or HEIC image.');
 
-/** sharp's own builds cannot decode the HEVC in an iPhone's HEIC files. */
-async function openHeic(buffer) {
-  const { default: decode } = await import('heic-decode');
-  const { width, height, data } = await decode({ buffer });
-  return sharp(data, { raw: { width, height, channels: 4 } });
+let lastHeic = Promise.resolve();
+
+/**
+ * sharp's own builds cannot decode the HEVC in an iPhone's HEIC files. The decoder that can takes seconds and hundreds
+ * of megabytes, so it runs outside the server, on one file at a time.
+ */
+function convertHeic(buffer, maxSide) {
+  const jpeg = lastHeic.then(async () => {
+    const running = promisify(execFile)(process.execPath, [HEIC_PROGRAM, maxSide], { ...HEIC_LIMITS, encoding: null });
+    // A program that ends early breaks the pipe, and its exit already reports that.
+    running.child.stdin.on('error', () => {}).end(buffer);
+    return (await running).stdout;
+  });
+  lastHeic = jpeg.catch(() => {});
+  return jpeg;
 }
 
 /** An upload, checked by its content, as an upright JPEG with no EXIF data. */
@@ -26,17 +42,12 @@ export async function cleanImage(buffer, maxSide = 2560) {
   if (!facts || !FORMATS.includes(facts.format)) throw notAnImage();
   if (facts.width * facts.height > MAX_MEGAPIXELS * 1e6)
     throw tooLarge(`An image can have at most ${MAX_MEGAPIXELS} megapixels.`);
-  try {
-    const image = facts.compression === 'hevc' ? await openHeic(buffer) : sharp(buffer, { failOn: 'error' });
-    return await image
-      .rotate()
-      .resize(maxSide, maxSide, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 85 })
-      .toBuffer();
-  } catch {
-    throw notAnImage();
-  }
+  const jpeg =
+    facts.compression === 'hevc' ? convertHeic(buffer, maxSide) : toJpeg(sharp(buffer, { failOn: 'error' }), maxSide);
+  return jpeg.catch((error) => {
+    // A program that was ended, or never began, says nothing about the file, so the sender should try again.
+    throw error.signal || error.syscall ? error : notAnImage();
+  });
 }
 
 export async function sendImage(context, res, key) {

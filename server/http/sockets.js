@@ -1,4 +1,5 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
+import jwt from 'jsonwebtoken';
 import { Server } from 'socket.io';
 import { hasRole } from '#rules/roles.js';
 import { scopeOfToken } from './guard.js';
@@ -7,7 +8,16 @@ export const managersRoom = (operatorId) => `managers:${operatorId}`;
 export const userRoom = (userId) => `user:${userId}`;
 export const sessionRoom = (sessionId) => `session:${sessionId}`;
 
-/** Sockets sign in at the handshake. Servers that share a PostgreSQL reach each other's sockets through it. */
+function closeWithToken(socket) {
+  const { exp } = jwt.decode(socket.handshake.auth.token);
+  const timer = setTimeout(() => socket.disconnect(true), exp * 1000 - Date.now());
+  socket.on('disconnect', () => clearTimeout(timer));
+}
+
+/**
+ * A socket signs in at the handshake, and lasts no longer than its token. Servers that share a PostgreSQL reach each
+ * other's sockets through it.
+ */
 export function createSockets(httpServer, context, pool) {
   const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 10_000 });
   if (pool)
@@ -23,6 +33,7 @@ export function createSockets(httpServer, context, pool) {
   );
   io.on('connection', (socket) => {
     const { user } = socket.data;
+    closeWithToken(socket);
     socket.join([userRoom(user.id), sessionRoom(user.session_id)]);
     if (hasRole(user, 'manager')) socket.join(managersRoom(user.operator_id));
   });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { after, test } from 'node:test';
 import { HOUR } from '#rules/time.js';
 import { newDriver } from './support/driver.js';
@@ -36,12 +37,23 @@ test("an access token opens neither another ticket's photo nor another portal", 
 
 test('a refused dispute can be sent again, and its image is for managers', async () => {
   const driver = await newDriver(server, op);
-  await driver.dispute({ images: [await image(), Buffer.from('not an image')] }, 400);
+  const { error } = await driver.dispute({ images: [await image(), Buffer.from('not an image')] }, 400);
+  assert.match(error.message, /^Photo 2: /);
   await driver.dispute({ images: [await image()] });
   const { attachments, violation } = await driver.review('upheld');
   assert.equal((await op.manager.call('GET', attachments[0].url)).status, 200);
   await op.officer.get(attachments[0].url, 403);
   assert.deepEqual([attachments.length, violation.lot_name], [1, op.lot.name]);
+});
+
+test('of two disputes sent at once, the refused one leaves no image behind', async () => {
+  const driver = await newDriver(server, op);
+  const countFiles = async () => (await Readable.from(server.context.files.list()).toArray()).length;
+  const before = await countFiles();
+  const images = [await image(900, 900), await image(900, 900)];
+  const outcomes = await Promise.allSettled([1, 2].map(() => driver.dispute({ images })));
+  assert.deepEqual(outcomes.map(({ reason }) => reason?.status ?? 201).sort(), [201, 409]);
+  assert.equal(await countFiles(), before + 2);
 });
 
 test('the test checkout declines, pays once however often it is sent, and expires', async () => {

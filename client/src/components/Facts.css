@@ -28,12 +28,19 @@
   background: var(--color-panel);
 }
 
+/* An amount moves to a line of its own before it would break in two. */
+.facts-summed > :last-child {
+  flex-wrap: wrap;
+  row-gap: 0;
+}
+
 .facts-summed > :last-child dt {
   color: inherit;
   font-weight: 700;
 }
 
 .facts-summed > :last-child dd {
+  margin-left: auto;
   font-size: 1.625rem;
   font-weight: 700;
   line-height: 1.2;

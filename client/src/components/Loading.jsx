@@ -8,7 +8,9 @@ export default function Loading({ error, onRetry }) {
   const isMissing = error.status === 404;
   return (
     <Page title={isMissing ? 'Page not found' : "This page didn't load"}>
-      <Notice tone="error">{error.message}</Notice>
+      <Notice tone="error">
+        {isMissing ? 'Check the address against the one printed on your ticket.' : error.message}
+      </Notice>
       {!isMissing && <Button onClick={onRetry}>Try again</Button>}
     </Page>
   );

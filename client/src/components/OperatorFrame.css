@@ -4,6 +4,7 @@
 
 .frame-header {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: center;
   gap: 12px;
@@ -28,6 +29,8 @@
   font-size: 1.1875rem;
   font-weight: 600;
   line-height: 1.25;
+  text-align: center;
+  text-wrap: balance;
 }
 
 .frame-card {

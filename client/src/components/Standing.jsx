@@ -1,5 +1,5 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
-import { formatMoment } from '../utils/dates.js';
+import { formatMoment } from '@lotwarden/rules/time.js';
 import Notice from './Notice.jsx';
 
 const NOTHING_OWED = 'You have nothing to pay.';

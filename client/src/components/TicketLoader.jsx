@@ -20,8 +20,9 @@ export default function TicketLoader() {
     return () => document.removeEventListener('visibilitychange', refresh);
   }, [reload]);
 
-  if (!access || error?.status === 401) {
-    const number = query.get('number') ?? access?.number ?? '';
+  // A checkout returns with its ticket's number, and this tab may have found another ticket since.
+  const number = query.get('number') ?? access?.number ?? '';
+  if (number !== access?.number || error?.status === 401) {
     const to = `${pageAddress(slug)}?${new URLSearchParams({ number })}`;
     return <Navigate to={to} state={{ returnTo: pathname }} replace />;
   }

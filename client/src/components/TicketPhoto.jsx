@@ -1,6 +1,6 @@
+import { useState } from 'react';
 import { useObjectUrl } from '../hooks/useObjectUrl.js';
 import { useResource } from '../hooks/useResource.js';
-import { useState } from 'react';
 import './TicketPhoto.css';
 
 /** Photos are private, so each is fetched with the ticket's token. Pressing one enlarges it. */

@@ -33,7 +33,7 @@ export default function DisputePage() {
   return (
     <Page
       title="Dispute this ticket"
-      lead={`You can dispute ticket ${ticket.number} once, so include everything that helps. You don't pay during the review.`}
+      lead={`Ticket ${ticket.number}. You can dispute it once, so include everything that helps. You don't pay during the review.`}
     >
       <form className="stack" noValidate onSubmit={form.onSubmit}>
         <EmailField hint="We send the decision here." {...form.field('email')} />

@@ -11,9 +11,8 @@ import { accessKey, remember } from '../utils/tabStorage.js';
 
 const AS_PRINTED = { autoCapitalize: 'characters', autoComplete: 'off', autoCorrect: 'off', spellCheck: false };
 const REFUSALS = {
-  404: { tone: 'error', title: 'Not found' },
+  404: { title: 'Not found' },
   410: { tone: 'good', title: 'Ticket withdrawn' },
-  429: { tone: 'error', title: 'Too many tries' },
 };
 
 export default function FindPage() {

@@ -1,11 +1,11 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
+import { formatMoment } from '@lotwarden/rules/time.js';
 import { useOutletContext } from 'react-router';
 import AwaitingPayment from '../components/AwaitingPayment.jsx';
 import Button from '../components/Button.jsx';
 import Facts from '../components/Facts.jsx';
 import Page from '../components/Page.jsx';
 import Standing from '../components/Standing.jsx';
-import { formatMoment } from '../utils/dates.js';
 
 /** Where the checkout returns to. Arriving here proves nothing: the receipt shows only once the webhook has come. */
 export default function ReceiptPage() {
@@ -21,7 +21,7 @@ export default function ReceiptPage() {
     ['Amount paid', formatMoney(receipt.amount_cents)],
   ];
   return (
-    <Page title="Your receipt" lead="Thank you. We are emailing you a copy.">
+    <Page title="Your receipt" lead="Thank you. A copy goes to your email.">
       <Standing ticket={ticket} timezone={operator.timezone} />
       <Facts rows={rows} hasTotal />
       <div className="stack stack-tight">

@@ -1,4 +1,5 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
+import { formatMoment } from '@lotwarden/rules/time.js';
 import { useOutletContext } from 'react-router';
 import Bill from '../components/Bill.jsx';
 import Button from '../components/Button.jsx';
@@ -8,7 +9,6 @@ import Page from '../components/Page.jsx';
 import Standing from '../components/Standing.jsx';
 import TicketPhoto from '../components/TicketPhoto.jsx';
 import { pageAddress } from '../utils/api.js';
-import { formatMoment } from '../utils/dates.js';
 
 const DECISIONS = { upheld: 'Your dispute was reviewed: the ticket stands', dismissed: "The reviewer's note" };
 
@@ -33,6 +33,11 @@ export default function TicketPage() {
         <Notice title={`You paid ${formatMoney(ticket.overpaid_cents)} more than you owe`}>
           If it has not been refunded yet, contact {operator.name} and quote the ticket number.
         </Notice>
+      )}
+      {ticket.receipt && (
+        <Button look="secondary" to="../receipt">
+          See your receipt
+        </Button>
       )}
       {ticket.status === 'open' && (
         <div className="stack stack-tight">

@@ -36,15 +36,17 @@ async function openSession(scope, user) {
 
 export async function signIn(context, req, { email, password }) {
   const address = addressOf(req);
+  const found = await context.db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+  // Failures count against one password, so choosing a new one ends a lock-out from every address.
+  const account = `${email} ${found?.password_hash}`;
   const limits = [
-    { key: `sign-in ${address} ${email}`, max: 10, windowMs: FAILURE_WINDOW },
-    { key: `sign-in ${email}`, max: 50, windowMs: FAILURE_WINDOW },
+    { key: `sign-in ${address} ${account}`, max: 10, windowMs: FAILURE_WINDOW },
+    { key: `sign-in ${account}`, max: 50, windowMs: FAILURE_WINDOW },
     { key: `sign-in ${address}`, max: 2000, windowMs: FAILURE_WINDOW },
   ];
-  const user = await limitFailures(context, limits, async () => {
-    const found = await context.db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
-    return (await isPassword(password, found?.password_hash)) ? found : null;
-  });
+  const user = await limitFailures(context, limits, async () =>
+    (await isPassword(password, found?.password_hash)) ? found : null,
+  );
   if (!user) throw unauthorized('The email or password is wrong.');
   if (!user.active) throw unauthorized('This account is deactivated. Ask your admin.');
   return openSession(scopeFor(context, user.operator_id), user);

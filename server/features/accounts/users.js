@@ -55,7 +55,7 @@ export const mailLink = (scope, userId) =>
       subject: user.password_hash ? 'Reset your Lotwarden password' : 'Your invitation to Lotwarden',
       text: `Hello ${user.full_name},\n\n${scope.user.full_name} sent you this link to choose your password. It works once, for ${LINK_DAYS} days.\n\n${link}\n`,
     });
-    return { invite_token, link };
+    return { invite_token, link, mailed: !scope.context.mail.isOutbox };
   });
 
 export async function passwordLinkFor(context, email) {
@@ -65,6 +65,7 @@ export async function passwordLinkFor(context, email) {
     .where('email', '=', email.trim().toLowerCase())
     .executeTakeFirst();
   if (!user) throw notFound('user');
+  if (!user.active) throw refused('deactivated', 'This account is deactivated. An admin must reactivate it first.');
   return (await newLink(scopeFor(context, user.operator_id), user.id)).link;
 }
 

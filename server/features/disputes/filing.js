@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { termsOnDispute } from '#rules/amounts.js';
 import { toInstant } from '#rules/time.js';
-import { refused } from '../../http/errors.js';
+import { ApiError, refused } from '../../http/errors.js';
 import { cleanImage } from '../../http/images.js';
 import { changeViolation } from '../violations/index.js';
 
@@ -13,6 +13,12 @@ async function assertDisputable(scope, violation) {
   if (violation.status !== 'open') throw refused('invalid_status', 'Only an unpaid ticket can be disputed.');
 }
 
+const namingPhoto = (index) => (error) => {
+  throw error instanceof ApiError
+    ? new ApiError(error.status, error.code, `Photo ${index + 1}: ${error.message}`)
+    : error;
+};
+
 /** Resolves to the violation, now disputed. The images are stored first, so a dispute never lacks one. */
 export async function fileDispute(outer, violation, { email, reason }, images) {
   // Converting the images takes time, which must not make a dispute late.
@@ -21,14 +27,15 @@ export async function fileDispute(outer, violation, { email, reason }, images) {
   const { files } = outer.context;
   const id = randomUUID();
   const attachment_paths = [];
+  const removeImages = () => Promise.allSettled(attachment_paths.map((key) => files.remove(key)));
   try {
     for (const [index, image] of images.entries()) {
       const key = `disputes/${id}-${index}.jpg`;
-      await files.put(key, await cleanImage(image));
+      await files.put(key, await cleanImage(image).catch(namingPhoto(index)));
       attachment_paths.push(key);
     }
   } catch (error) {
-    await Promise.allSettled(attachment_paths.map((key) => files.remove(key)));
+    await removeImages();
     throw error;
   }
 
@@ -37,5 +44,9 @@ export async function fileDispute(outer, violation, { email, reason }, images) {
     const dispute = { id, violation_id: current.id, email, reason, attachment_paths, status: 'open' };
     await scope.insertInto('disputes', { ...dispute, created_at: toInstant(filedAt) }).execute();
     return { set: { status: 'disputed', ...termsOnDispute(current, filedAt) }, action: 'disputed' };
+  }).catch(async (error) => {
+    // Only a refusal proves that the dispute was not stored: a commit can succeed and its answer be lost.
+    if (error instanceof ApiError) await removeImages();
+    throw error;
   });
 }

@@ -56,6 +56,7 @@ const end = {
 /* An `optional` column may be missing from a file, and a `nullable` one may have empty cells. */
 
 export const BLOCK_LIST = {
+  kind: 'block_list',
   columns: {
     plate,
     state,
@@ -69,6 +70,7 @@ export const BLOCK_LIST = {
 };
 
 export const PERMITS = {
+  kind: 'permits',
   columns: {
     plate,
     state: { ...state, optional: true, nullable: true },

@@ -6,7 +6,6 @@ import { ImportProblem } from './ImportProblem.js';
 import { rowBatches } from './rows.js';
 
 const MAX_ROWS = 500_000;
-const BATCH_ROWS = 1000;
 const PROBLEMS_NAMED = 20;
 const BLANK = /^(|-+|n\/a|#n\/a|null)$/i;
 const ENDLESS = /^(never|none|permanent|no (end|expiry))$/i;
@@ -102,10 +101,7 @@ export async function readTable(file, format, { timezone, dateOrder }) {
   const count = await countGoodRows(dataBatches(file, header), readRow);
 
   async function* batches() {
-    for await (const rows of dataBatches(file, header)) {
-      for (let start = 0; start < rows.length; start += BATCH_ROWS)
-        yield rows.slice(start, start + BATCH_ROWS).map(readRow);
-    }
+    for await (const rows of dataBatches(file, header)) yield rows.map(readRow);
   }
   return { count, ignoredColumns: header.ignored, batches };
 }

@@ -9,6 +9,7 @@ const MAX_ERROR_LENGTH = 300;
 /** Sends queued mail. Any number of servers may run one over the same database. `now()` gives epoch milliseconds. */
 export function createMailSender({ db, mail, now, log }) {
   const sending = new Set();
+  const rounds = new Set();
   let timer;
   const instant = (ahead = 0) => new Date(now() + ahead).toISOString();
   const report = (error) => log.error({ err: error }, 'The mail queue could not be read or updated');
@@ -62,9 +63,9 @@ export function createMailSender({ db, mail, now, log }) {
     }
   }
 
-  function track(work) {
-    const settled = work.catch(report).finally(() => sending.delete(settled));
-    sending.add(settled);
+  function track(running, work) {
+    const settled = work.catch(report).finally(() => running.delete(settled));
+    running.add(settled);
     return settled;
   }
 
@@ -81,17 +82,17 @@ export function createMailSender({ db, mail, now, log }) {
       .orderBy('next_attempt_at')
       .limit(AT_ONCE - sending.size)
       .execute();
-    await Promise.all(due.map((row) => track(attempt(row))));
+    await Promise.all(due.map((row) => track(sending, attempt(row))));
   }
 
   return {
     sendDue,
     start() {
-      timer = setInterval(() => sendDue().catch(report), POLL_MS);
+      timer = setInterval(() => track(rounds, sendDue()), POLL_MS);
     },
     async stop() {
       clearInterval(timer);
-      await Promise.all(sending);
+      await Promise.all(rounds);
     },
   };
 }

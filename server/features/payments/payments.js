@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { amountDue } from '#rules/amounts.js';
 import { formatMoney } from '#rules/money.js';
-import { formatDateTime, toInstant } from '#rules/time.js';
+import { formatMoment, toInstant } from '#rules/time.js';
 import { scopeFor } from '../../db/scope.js';
 import { notFound, refused } from '../../http/errors.js';
 import { queueTicketMail } from '../mail/ticketMail.js';
@@ -30,7 +30,7 @@ async function sendReceipt(scope, violation, payment, isOverpaid) {
     isOverpaid,
     paragraphs: ({ timezone }) => [
       `We received ${formatMoney(payment.amount_cents)} for parking ticket ${violation.number}.`,
-      `Date: ${formatDateTime(payment.paid_at, timezone)}\nReference: ${payment.provider_ref}`,
+      `Date: ${formatMoment(payment.paid_at, timezone)}\nReference: ${payment.provider_ref}`,
     ],
   });
 }

@@ -41,6 +41,9 @@ for (const engine of ENGINES) {
 test('reset-password prints a link that lets a locked-out admin in', async (t) => {
   const server = await startServerProcess(t);
   const { signIn } = await operatorAtWork(server);
+  for (let guess = 0; guess < 10; guess += 1)
+    await client(server).post('/auth/login', { ...signIn, password: 'forgotten' }, 401);
+  await client(server).post('/auth/login', signIn, 429);
   const { stdout } = await lotwarden(server.env, 'reset-password', signIn.email.toUpperCase());
   const invite_token = new URL(stdout.match(/http\S+/)[0]).searchParams.get('token');
   const password = 'another long passphrase';

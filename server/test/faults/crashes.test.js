@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../support/index.js';
 import { ENGINES, healthOf, NEEDS_POSTGRES, postgresFor, startServerProcess } from './support/serverProcess.js';
-import { assertHoldsExactly, keepWorking, operatorAtWork } from './support/work.js';
+import { allOf, assertHoldsExactly, keepWorking, operatorAtWork } from './support/work.js';
 
 for (const engine of ENGINES) {
   test(
@@ -39,3 +39,22 @@ test('the server rides out a crash of PostgreSQL, and /health says so meanwhile'
   await work.advance(5);
   await assertHoldsExactly(server, operator.token, await work.finish());
 });
+
+for (const engine of ENGINES) {
+  test(`an import that kill -9 interrupts is finished after a restart on ${engine.name}`, engine.options, async (t) => {
+    const server = await startServerProcess(t, await engine.emptyDatabase(t));
+    const { admin } = await operatorAtWork(server);
+    const plates = Array.from({ length: 6000 }, (_, index) => `P${index}`);
+    const file = Buffer.from(['plate,state,reason', ...plates.map((plate) => `${plate},CA,Tenant`)].join('\n'));
+    const importing = admin.post('/block-entries/import', file).catch(() => 'cut off');
+    await eventually(async () => assert.equal((await admin.get('/block-entries?limit=1')).items.length, 1));
+    await server.stop('SIGKILL');
+    await importing;
+
+    await server.startAgain();
+    await eventually(async () => {
+      const stored = await allOf(admin, '/block-entries');
+      assert.deepEqual(stored.map(({ plate }) => plate).sort(), plates.sort());
+    });
+  });
+}

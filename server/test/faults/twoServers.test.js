@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
 import { io } from 'socket.io-client';
 import { findSeaweed, startSeaweed } from '../../../scripts/lib/seaweed.js';
 import { client, eventually, PASSWORD } from '../support/index.js';
+import { startMailServer } from '../support/mailServer.js';
 import { folderFor, NEEDS_POSTGRES, postgresFor, startServerProcess } from './support/serverProcess.js';
 import { assertHoldsExactly, keepWorking, operatorAtWork } from './support/work.js';
 
@@ -13,25 +12,6 @@ async function sharedFiles(t) {
   const store = await startSeaweed();
   t.after(store.stop);
   return store.settings;
-}
-
-async function mailbox(t) {
-  const recipients = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onData(stream, { envelope }, done) {
-      stream.resume().on('end', () => {
-        recipients.push(...envelope.rcptTo.map(({ address }) => address));
-        done();
-      });
-    },
-  });
-  smtp.on('error', () => {});
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => smtp.close());
-  return { recipients, url: `smtp://127.0.0.1:${smtp.server.address().port}` };
 }
 
 async function watch(t, url, token) {
@@ -44,7 +24,7 @@ async function watch(t, url, token) {
 }
 
 test('two servers on one PostgreSQL', NEEDS_POSTGRES, async (t) => {
-  const [postgres, files, mail] = await Promise.all([postgresFor(t), sharedFiles(t), mailbox(t)]);
+  const [postgres, files, mail] = await Promise.all([postgresFor(t), sharedFiles(t), startMailServer(t)]);
   const settings = { DATABASE_URL: postgres.url, SMTP_URL: mail.url, ...files };
   // Started together on an empty database, they race to migrate it and to make its secrets.
   const [a, b] = await Promise.all([startServerProcess(t, settings), startServerProcess(t, settings)]);

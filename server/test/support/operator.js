@@ -4,7 +4,7 @@ import { client } from './client.js';
 import { PASSWORD, SETUP_TOKEN } from './secrets.js';
 
 export const FINE_CENTS = 5000;
-export const BOUNDARY = {
+const BOUNDARY = {
   type: 'Polygon',
   coordinates: [
     [

@@ -57,15 +57,21 @@ export function keepWorking(operator, nextServer) {
   };
 }
 
+/** Every page of a list. */
+export async function allOf(user, path) {
+  const items = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await user.get(`${path}?${new URLSearchParams({ limit: 500, cursor })}`);
+    items.push(...page.items);
+    cursor = page.next_cursor;
+  }
+  return items;
+}
+
 /** The server holds what it acknowledged, once, and nothing else. */
 export async function assertHoldsExactly(server, token, acknowledged) {
   const admin = client(server, token);
-  const stored = [];
-  for (let cursor = ''; cursor !== null;) {
-    const page = await admin.get(`/violations?${new URLSearchParams({ limit: 500, ...(cursor && { cursor }) })}`);
-    stored.push(...page.items);
-    cursor = page.next_cursor;
-  }
+  const stored = await allOf(admin, '/violations');
   const numbersOf = (violations) => violations.map(({ number }) => number).sort();
   assert.deepEqual(numbersOf(stored), numbersOf(acknowledged));
   assert.equal(new Set(numbersOf(stored)).size, stored.length);
