@@ -1,8 +1,10 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { useContentStyle } from '../hooks/useContentStyle';
 import { useIsWide } from '../hooks/useIsWide';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { useRefetchOnReturn } from '../hooks/useRefetchOnReturn';
+import { useScreenInsets } from '../hooks/useScreenInsets';
 import { radii, space } from '../theme';
 import Button from './Button';
 import EmptyState from './EmptyState';
@@ -23,6 +25,12 @@ export default function DataList({ items, query, keyOf = (item) => item.id, row,
   // While new filters load, or after they failed, the rows of the old filters would mislead.
   const rows = items ?? itemsOf(query && 'currentData' in query ? query.currentData : query?.data) ?? [];
   const loadMore = () => query?.hasNextPage && !query.isFetching && query.fetchNextPage();
+
+  // In a browser the list's header scrolls away only as far as the column titles, which stay under the page's heading.
+  const { top } = useScreenInsets();
+  const [aboveTitles, setAboveTitles] = useState(0);
+  const hasTitles = asTable && rows.length > 0;
+  const sticky = hasTitles && Platform.OS === 'web' && { position: 'sticky', top: top - aboveTitles, zIndex: 1 };
 
   function renderItem({ item, index }) {
     const style = [index === 0 && !asTable && styles.first, index === rows.length - 1 && styles.last];
@@ -47,11 +55,14 @@ export default function DataList({ items, query, keyOf = (item) => item.id, row,
       refreshControl={refreshControl}
       tabIndex={0}
       onEndReached={() => !query?.error && loadMore()}
+      ListHeaderComponentStyle={sticky || undefined}
       ListHeaderComponent={
         <>
-          {header ? <View style={styles.header}>{header}</View> : null}
-          {query?.error && rows.length > 0 ? <LoadError query={query} stale style={styles.header} /> : null}
-          {asTable && rows.length > 0 ? <TableRow columns={columns} style={styles.first} /> : null}
+          <View onLayout={({ nativeEvent }) => setAboveTitles(nativeEvent.layout.height)}>
+            {header ? <View style={styles.header}>{header}</View> : null}
+            {query?.error && rows.length > 0 ? <LoadError query={query} stale style={styles.header} /> : null}
+          </View>
+          {hasTitles ? <TableRow columns={columns} style={styles.first} /> : null}
         </>
       }
       ListEmptyComponent={whenEmpty()}

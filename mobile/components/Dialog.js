@@ -45,7 +45,14 @@ export default function Dialog({ visible = true, title, onClose, dirty, maxWidth
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
-  card: { width: '92%', flexShrink: 1, borderRadius: radii.dialog, backgroundColor: colors.white, ...shadows.raised },
+  card: {
+    width: '92%',
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: radii.dialog,
+    backgroundColor: colors.white,
+    ...shadows.raised,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md, paddingLeft: space.gutter },
   title: { flex: 1 },
   close: { backgroundColor: colors.field },

@@ -11,6 +11,7 @@ export default function TableRow({ columns, item, style, ...props }) {
         <View key={index} style={[styles.cell, { flex }, align === 'right' && styles.right]}>
           <TextOrElement
             variant={item ? (index === 0 ? 'strong' : 'body') : 'section'}
+            numberOfLines={item && 2}
             style={[item && styles.text, { textAlign: align }]}
           >
             {item ? render(item) : title}

@@ -12,6 +12,10 @@ export async function startCrashReports() {
   sentry = await loadSentry();
   sentry.init({
     dsn,
+    // The native SDKs report their own crashes, messages and all, without asking `beforeSend`.
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableWatchdogTerminationTracking: false,
     sendDefaultPii: false,
     sendClientReports: false,
     maxBreadcrumbs: 0,

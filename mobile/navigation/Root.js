@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useLater } from '../areas/useLater';
 import { entryLink, resetAddress } from '../device/address';
 import { useAppFonts } from '../hooks/useAppFonts';
 import AcceptInvite from '../screens/account/AcceptInvite';
@@ -16,6 +17,9 @@ export default function Root() {
   const user = useSelector(selectUser);
   const [link, setLink] = useState(entryLink);
   const [unreadable, setUnreadable] = useState(false);
+
+  // The rest of the app is fetched now, since there may be no signal when it is first needed.
+  useLater();
 
   useEffect(() => {
     storeReady().catch(() => setUnreadable(true));

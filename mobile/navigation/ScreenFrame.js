@@ -1,9 +1,8 @@
-import { Suspense, useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfficerBanner } from '../areas/screens';
 import CrashBoundary from '../components/CrashBoundary';
-import Loading from '../components/Loading';
 import Screen from '../components/Screen';
+import TrackingStatus from '../components/shift/TrackingStatus';
 import { useIsWide } from '../hooks/useIsWide';
 import { ScreenContext } from '../hooks/useScreenInsets';
 import { sizes, space } from '../theme';
@@ -11,7 +10,7 @@ import Backstage from './Backstage';
 import { isTab } from './menu';
 import { tabBarBottom } from './TabBar';
 
-/** Wraps each routed screen: tells it where it stands, and covers for it while it loads or if it crashes. */
+/** Wraps each routed screen: tells it where it stands, and covers for it if it crashes. */
 export default function ScreenFrame({ screen, children }) {
   const safeArea = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -27,24 +26,14 @@ export default function ScreenFrame({ screen, children }) {
   const top = isWide && screen.drawer ? 0 : (measured.top ?? sizes.header + (isWide ? 0 : safeArea.top));
   const bottom = measured.bottom ?? floor;
   const context = useMemo(
-    () => ({ screen, isTab: isTab(screen.name), floor, insets: { top, bottom }, Notice: OfficerBanner, measure }),
+    () => ({ screen, isTab: isTab(screen.name), floor, insets: { top, bottom }, Notice: TrackingStatus, measure }),
     [screen, floor, top, bottom, measure],
   );
 
   return (
     <ScreenContext value={context}>
       <Backstage screen={screen}>
-        <CrashBoundary frame={Screen}>
-          <Suspense
-            fallback={
-              <Screen>
-                <Loading />
-              </Screen>
-            }
-          >
-            {children}
-          </Suspense>
-        </CrashBoundary>
+        <CrashBoundary frame={Screen}>{children}</CrashBoundary>
       </Backstage>
     </ScreenContext>
   );

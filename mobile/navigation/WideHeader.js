@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { HeaderStatus } from '../areas/screens';
+import { useLater } from '../areas/useLater';
 import Logo from '../components/Logo';
 import Wordmark from '../components/Wordmark';
 import { hasRole, selectUser } from '../store/session';
@@ -11,6 +11,7 @@ import { colors, sizes, space } from '../theme';
 export default function WideHeader() {
   const { top } = useSafeAreaInsets();
   const isManager = hasRole(useSelector(selectUser), 'manager');
+  const { Part: LiveCount } = useLater(isManager && 'LiveCount');
   return (
     <LinearGradient
       role="banner"
@@ -21,7 +22,7 @@ export default function WideHeader() {
     >
       <Logo size={36} />
       <Wordmark color={colors.white} />
-      <View style={styles.status}>{isManager && HeaderStatus ? <HeaderStatus /> : null}</View>
+      <View style={styles.status}>{LiveCount ? <LiveCount /> : null}</View>
     </LinearGradient>
   );
 }

@@ -17,6 +17,20 @@
       #root {
         display: flex;
       }
+      #splash {
+        margin: auto;
+        width: 32px;
+        height: 32px;
+        border: 4px solid #e1d4f7;
+        border-top-color: #512da8;
+        border-radius: 50%;
+        animation: turn 0.8s linear infinite;
+      }
+      @keyframes turn {
+        to {
+          rotate: 1turn;
+        }
+      }
       :focus-visible {
         outline: 2px solid #1976d2;
         outline-offset: 1px;
@@ -25,6 +39,6 @@
   </head>
   <body>
     <noscript>Lotwarden needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><div id="splash" role="progressbar" aria-label="Opening Lotwarden"></div></div>
   </body>
 </html>

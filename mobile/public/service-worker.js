@@ -6,6 +6,13 @@ const PAGE_DEADLINE_MS = 3000;
 // These names hold a hash of their content, so a copy is never out of date.
 const isAppFile = (url) => url.startsWith(`${PAGE}_expo/`) || url.startsWith(`${PAGE}assets/`);
 
+/** The script that the app fetches behind its first screen. Only the first scripts know its name. */
+async function laterScripts(cache, files) {
+  const texts = await Promise.all(files.map(async (url) => (await cache.match(url, { ignoreVary: true })).text()));
+  const paths = texts.flatMap((text) => text.match(/_expo\/static\/js\/web\/later-\w+\.js/g) ?? []);
+  return [...new Set(paths)].map((path) => PAGE + path);
+}
+
 /** Fetches the page. A new release replaces the copy only once its scripts are in hand. */
 async function renewPage() {
   const response = await fetch(PAGE, { cache: 'no-cache' });
@@ -15,8 +22,11 @@ async function renewPage() {
   if (html === (await (await cache.match(PAGE))?.text())) return response;
 
   const files = [...html.matchAll(/(?:src|href)="([^"]+)"/g)].map(([, path]) => new URL(path, PAGE).href);
-  const current = [...new Set(files.filter(isAppFile))];
-  await cache.addAll(current);
+  const first = [...new Set(files.filter(isAppFile))];
+  await cache.addAll(first);
+  const later = await laterScripts(cache, first);
+  await cache.addAll(later);
+  const current = [...first, ...later];
   await cache.put(PAGE, response.clone());
   const outdated = (await cache.keys()).filter(({ url }) => url.includes('/_expo/') && !current.includes(url));
   await Promise.all(outdated.map((request) => cache.delete(request)));

@@ -12,7 +12,8 @@ test('Sentry starts only with a DSN, and then gets crashes without plates, posit
 
   Constants.expoConfig.extra.sentryDsn = 'https://key@sentry.test/1';
   await startCrashReports();
-  const [[{ beforeSend }]] = init.mock.calls;
+  const [[{ beforeSend, ...options }]] = init.mock.calls;
+  expect(options).toMatchObject({ enableNativeCrashHandling: false, enableWatchdogTerminationTracking: false });
   const frames = [{ filename: 'index.bundle', function: 'save', lineno: 7, vars: { plate: 'ABC123' } }];
   const report = JSON.stringify(
     beforeSend({

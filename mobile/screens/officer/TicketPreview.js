@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -9,7 +8,7 @@ import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import PrintButtons from '../../components/tickets/PrintButtons';
-import { qrImageUri } from '../../documents/qrCode';
+import QrCode from '../../components/tickets/QrCode';
 import { ticketDocument } from '../../documents/ticketDocument';
 import { ticketWords } from '../../documents/ticketWords';
 import { selectOperator } from '../../store/reference/selectors';
@@ -27,8 +26,6 @@ export default function TicketPreview({ navigation, route }) {
   const ticket = useSelector((state) => selectOwnTicket(state, route.params.client_uuid));
   const operator = useSelector(selectOperator);
   const words = ticket && ticketWords(ticket, operator);
-  const link = words?.link;
-  const qr = useMemo(() => link && { uri: qrImageUri(link) }, [link]);
   const next = { title: 'Next plate', onPress: () => navigation.navigate('Patrol') };
 
   if (!ticket) {
@@ -69,12 +66,7 @@ export default function TicketPreview({ navigation, route }) {
           <Text variant="strong" selectable style={styles.words}>
             {words.portal}
           </Text>
-          <Image
-            source={qr}
-            alt="QR code of the portal link"
-            aria-label="QR code of the portal link"
-            style={styles.qr}
-          />
+          <QrCode link={words.link} />
         </View>
         {words.toEnter.map(([label, value]) => (
           <DetailRow key={label} label={`${label} to enter`} value={value} />
@@ -89,5 +81,4 @@ const styles = StyleSheet.create({
   words: { maxWidth: '100%', textAlign: 'center' },
   number: { fontSize: 22, letterSpacing: 0.5 },
   portal: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
-  qr: { width: 168, height: 168 },
 });
