@@ -35,6 +35,7 @@ test('a new admin is led to a lot, a type and an officer, who can then start a s
   await checkScreen(page, 'first-run');
   await button(page, 'Add your first lot').click();
   await field(page, 'Name').fill('Harbor Front');
+  assert.equal(await field(page, 'Boundary map').count(), 0, 'a map with nothing on it takes no taps');
   await button(page, 'Square around me').click();
   await button(page, 'Corner 4').waitFor();
   await checkScreen(page, 'lot-new');
@@ -110,16 +111,23 @@ test('Violation types: a fine is changed and the type retired, and its ticket st
   await page.close();
 });
 
-test('Team: lots are assigned, a reset link works, and deactivation ends shift and access', async () => {
+test('Team: a member is found, renamed and given lots, a reset link works, and deactivation ends shift and access', async () => {
   const south = await admin.post('/lots', { name: 'South Lot', boundary: lot.boundary });
+  for (let number = 1; number <= 12; number += 1)
+    await admin.post('/lots', { name: `Bay ${number}`, boundary: lot.boundary });
   const page = await site.signedInPage('desktop', admin, { at: '/app/team' });
+  await button(page, /Test Manager/).waitFor();
+  await field(page, 'Search name, email or role').fill('officer');
+  await button(page, /Test Manager/).waitFor({ state: 'detached' });
   const row = button(page, /Test Officer/);
   await row.click();
   await page.getByRole('switch', { name: 'Works in every lot' }).click();
+  await field(page, 'Full name').fill('Test Officer Two');
+  await field(page, 'Search by name').fill('south');
   await page.getByRole('checkbox', { name: 'South Lot' }).click();
   await checkScreen(page, 'member');
   await button(page, 'Save changes').click();
-  await button(page, /Test Officer.*South Lot/).waitFor();
+  await button(page, /Test Officer Two.*South Lot/).waitFor();
   assert.deepEqual(
     (await officer.get('/lots')).items.map(({ id }) => id),
     [south.id],
@@ -164,6 +172,17 @@ test('Settings: a failed save loses nothing, and fees, logo and feed key take ef
   await see(page, 'Settings saved');
   const { late_fee_cents, late_after_days, timezone } = await admin.get('/operator');
   assert.deepEqual([late_fee_cents, late_after_days, timezone], [1250, 10, 'America/Denver']);
+
+  await field(page, 'Keep routes for (days)').fill('3');
+  await button(page, 'Save settings').click();
+  await see(page, 'Delete routes after 3 days?');
+  await button(page, 'Cancel').click();
+  assert.equal((await admin.get('/operator')).retention_days, null);
+  await field(page, 'Keep routes for (days)').fill('30');
+  await button(page, 'Save settings').click();
+  await button(page, 'Save and delete older routes').click();
+  await see(page, 'Settings saved');
+  assert.equal((await admin.get('/operator')).retention_days, 30);
 
   await chooseFile(page, button(page, 'Choose logo'), await photoFile('teal'));
   await button(page, 'Remove logo').waitFor();

@@ -104,6 +104,8 @@ test('Permits: one is added, one imported and one deleted, and the check follows
   await chooseFile(page, button(page, 'Choose a CSV file'), csv(await fs.readFile(await download.path())));
   await button(page, 'Done').click();
   await see(page, 'SAMPLE2 · NV');
+  await see(page, 'North Lot (zone 100)');
+  await see(page, 'No lot has zone A1');
   await checkScreen(page, 'permits');
 
   await button(page, /Delete the permit of MONTH1/).click();

@@ -3,30 +3,24 @@ import { shareFile } from '../device/files';
 import { api, pagedList } from './api';
 
 /** What managers read of shifts and figures. A void changes a shift's figures, hence the Violation tag. */
-export const {
-  useShiftsInfiniteQuery,
-  useShiftRouteQuery,
-  useProductivityQuery,
-  useStaffQuery,
-  useEndOfficerShiftMutation,
-} = api.injectEndpoints({
-  endpoints: (build) => ({
-    shifts: build.infiniteQuery({ ...pagedList('/shifts'), providesTags: ['Shift', 'Violation'] }),
-    shiftRoute: build.query({
-      query: (id) => `/shifts/${encodeURIComponent(id)}/route`,
-      providesTags: ['Shift', 'Violation'],
+export const { useShiftsInfiniteQuery, useShiftRouteQuery, useProductivityQuery, useEndOfficerShiftMutation } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      shifts: build.infiniteQuery({ ...pagedList('/shifts'), providesTags: ['Shift', 'Violation'] }),
+      shiftRoute: build.query({
+        query: (id) => `/shifts/${encodeURIComponent(id)}/route`,
+        providesTags: ['Shift', 'Violation'],
+      }),
+      productivity: build.query({
+        query: (params) => ({ url: '/reports/productivity', params }),
+        providesTags: ['Shift', 'Violation'],
+      }),
+      endOfficerShift: build.mutation({
+        query: (id) => ({ url: `/shifts/${id}/end`, method: 'POST', body: {} }),
+        invalidatesTags: ['Shift'],
+      }),
     }),
-    productivity: build.query({
-      query: (params) => ({ url: '/reports/productivity', params }),
-      providesTags: ['Shift', 'Violation'],
-    }),
-    staff: build.query({ query: () => ({ url: '/users', all: true }), providesTags: ['User'] }),
-    endOfficerShift: build.mutation({
-      query: (id) => ({ url: `/shifts/${id}/end`, method: 'POST', body: {} }),
-      invalidatesTags: ['Shift'],
-    }),
-  }),
-});
+  });
 
 const EXPORT_DEADLINE_MS = 120_000;
 

@@ -1,10 +1,14 @@
 import { metresBetween, planeAt } from '@lotwarden/rules/tracking/geo.js';
 import fc from 'fast-check';
-import { gather } from '../components/map/gather';
+import { trackingGapOf } from '../components/figures/catalogue';
+import { standingOf } from '../components/live/officerStatus';
+import { gather, placeInView } from '../components/map/gather';
 import { axisTop, barsByDay } from '../components/productivity/bars';
 import { presetsOn, rangeErrors, rangeFrom } from '../components/productivity/ranges';
-import { shapeRoute, wayTo } from '../components/route/routeShape';
+import { createReplayClock } from '../components/route/replayClock';
+import { shapeOf, wayTo } from '../components/route/routeShape';
 import { mergePositions } from '../store/live/merge';
+import { matchesWords } from '../utils/search';
 
 const check = (...parts) => fc.assert(fc.property(...parts), { seed: 4, numRuns: 60 });
 const ORIGIN = { lat: 37.78, lng: -122.41 };
@@ -25,15 +29,24 @@ describe('grouping pins', () => {
 
   test('everyone in view is in one group, and no two groups touch', () => {
     check(fc.array(inView, { maxLength: 300, size: 'max' }), (points) => {
-      const groups = gather(points, toPosition, view, room);
+      const groups = gather(placeInView(points, toPosition, view), room);
       expect(groups.flatMap((group) => group.items)).toHaveLength(points.length);
       const touch = (a, b) => a !== b && Math.abs(a.x - b.x) < room.width && Math.abs(a.y - b.y) < room.height;
       expect(groups.some((a) => groups.some((b) => touch(a, b)))).toBe(false);
     });
   });
 
+  test('one who is crowded out joins the nearest group, not the first', () => {
+    const placed = placeInView(
+      [0, 60, 45].map((x) => ({ x, y: 0 })),
+      toPosition,
+      view,
+    );
+    expect(gather(placed, room).map(({ items }) => items.map(({ x }) => x))).toEqual([[0], [60, 45]]);
+  });
+
   test('those far out of view get no pin', () => {
-    expect(gather([{ x: 5000, y: 0 }], toPosition, view, room)).toEqual([]);
+    expect(placeInView([{ x: 5000, y: 0 }], toPosition, view)).toEqual([]);
   });
 });
 
@@ -59,8 +72,55 @@ describe('pushed positions', () => {
   });
 });
 
+test('an officer is redrawn only when their colour, age or shift changes', () => {
+  const item = { started_at: instant(0), position: ping(0, 0) };
+  const after = (seconds) => standingOf(item, START + seconds * 1000);
+  const first = after(5);
+  expect(after(55)).toBe(first);
+  expect(after(125)).toMatchObject({ freshness: 'amber', age: '2 min', open: true });
+  expect(after(12 * 3600)).toMatchObject({ freshness: 'grey', open: false });
+});
+
+test('a name is found by its words in any order, with or without accents', () => {
+  expect(['Señor Officer 2', 'Officer 2'].filter(matchesWords(' officer  senor'))).toEqual(['Señor Officer 2']);
+});
+
+describe('the replay clock', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('runs at its speed, stops at the end, and plays again from the start', () => {
+    const clock = createReplayClock(START, START + 120_000);
+    clock.play();
+    jest.advanceTimersByTime(1000);
+    expect((clock.read().at - START) / 60_000).toBeCloseTo(1, 1);
+    jest.advanceTimersByTime(5000);
+    expect(clock.read()).toMatchObject({ at: START + 120_000, playing: false });
+    clock.play();
+    expect(clock.read()).toMatchObject({ at: START, playing: true });
+  });
+
+  test('stays where it is put, inside a shift that turns out shorter', () => {
+    const clock = createReplayClock(START, START + 120_000);
+    clock.play();
+    clock.seek(START + 90_000);
+    jest.advanceTimersByTime(1000);
+    expect(clock.read().at).toBe(START + 90_000);
+    clock.endAt(START + 60_000);
+    expect(clock.read().at).toBe(START + 60_000);
+  });
+});
+
+test.each([
+  [{ pings: 90, active_s: 600, signal_coverage: 0.95 }, null],
+  [{ pings: 1, active_s: 0, signal_coverage: 0.02 }, 'Partly tracked'],
+  [{ pings: 0, active_s: 600, signal_coverage: 0 }, 'Not tracked'],
+])('figures of %j are marked %s', (figures, mark) => {
+  expect(trackingGapOf(figures)).toBe(mark);
+});
+
 describe('a route on the map', () => {
-  const shape = shapeRoute({
+  const shape = shapeOf({
     pings: [ping(0, 10), ping(30, 40), ping(9000, 50, { ignored: true }), ping(60, 70), ping(200, 900), ping(230, 930)],
     silences: [{ from: instant(70), to: instant(900) }],
     timeline: [],

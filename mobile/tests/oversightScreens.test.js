@@ -55,7 +55,7 @@ test('productivity exports CSV and leads to a replay of the pings and violations
   const lines = await screen.findAllByTestId('route-line');
   expect(lines.map((line) => line.props.coordinates)).toEqual(runs.map((run) => run.map(coordinateOf)));
   expect(screen.getByTestId('route-silence')).toHaveProp('lineDashPattern');
-  expect(screen.getByLabelText(/^Violation 2: WALK2/)).toHaveProp('coordinate', coordinateOf(violations[1]));
+  expect(await screen.findByLabelText(/^Violation 2: WALK2/)).toHaveProp('coordinate', coordinateOf(violations[1]));
 
   await press('Play');
   await screen.findByLabelText('Position in the replay');

@@ -4,7 +4,7 @@ import Text from '../Text';
 import { FIGURES, NO_DATA, writeFigure } from './catalogue';
 
 /** A figure over its name, as a button. A `swatch` colour makes it the key to a part of a bar. */
-export default function FigureTile({ figures, name, swatch, size = 16, onPress, style }) {
+export default function FigureTile({ figures, name, swatch, size, onPress, style }) {
   const value = writeFigure(figures, name);
   const { label } = FIGURES[name];
   return (

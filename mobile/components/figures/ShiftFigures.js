@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '../../theme';
-import { formatCount } from '../../utils/format';
-import Banner from '../Banner';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
+import { colors, radii, shadows, space } from '../../theme';
 import Text from '../Text';
+import FigureCaveats from './FigureCaveats';
 import FigureExplanation from './FigureExplanation';
 import FigureTile from './FigureTile';
 import { STATES } from './states';
@@ -11,26 +11,26 @@ import { STATES } from './states';
 const HEADLINE = ['distance_m', 'active_s', 'violations_per_hour'];
 const WORK = ['violations', 'void_rate', 'dismissal_rate', 'duration_s', 'lookups', 'lookups_per_hour'];
 const PLACE = ['in_lot_s', 'lot_coverage', 'signal_coverage'];
+/** In a narrower window "11 h 20 min" would wrap, so the figures are set smaller. */
+const NARROW_WINDOW = 375;
 
-/** The figures of a shift, or of many together, alike for officer and manager. `sideBySide` is for a wide page. */
-function ShiftFigures({ figures, sideBySide }) {
+/** The figures of a shift, or of many together, alike for officer and manager. `onPage` is for the grey page. */
+function ShiftFigures({ figures, onPage }) {
+  const sideBySide = useIsWide() && onPage;
+  const [size, headlineSize] = useWindowDimensions().width < NARROW_WINDOW ? [14, 15] : [16, 18];
   const [explained, setExplained] = useState(null);
-  const tile = (name, look) => <FigureTile key={name} figures={figures} name={name} onPress={setExplained} {...look} />;
+  const tile = (name, look) => (
+    <FigureTile key={name} figures={figures} name={name} size={size} onPress={setExplained} {...look} />
+  );
   const states = Object.values(STATES);
-  const panel = [styles.panel, sideBySide && styles.half];
+  const panel = [styles.panel, onPage && styles.card, sideBySide && styles.half];
 
   return (
     <View style={styles.figures}>
-      {figures.mocked_pings > 0 && (
-        <Banner
-          tone="alert"
-          title="Mock locations"
-          message={`${formatCount(figures.mocked_pings)} of ${formatCount(figures.pings)} positions came from an app that sets the phone’s location. They are counted in these figures.`}
-        />
-      )}
+      <FigureCaveats figures={figures} />
       <View style={[styles.figures, sideBySide && styles.row]}>
         <View style={panel}>
-          {HEADLINE.map((name) => tile(name, { size: sideBySide ? 28 : 18 }))}
+          {HEADLINE.map((name) => tile(name, { size: sideBySide ? 28 : headlineSize }))}
           <View style={styles.split}>
             {states
               .filter(({ figure }) => figures[figure] > 0)
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.strip,
   },
+  card: { borderWidth: 0, backgroundColor: colors.white, ...shadows.soft },
   split: { width: '100%', flexDirection: 'row', gap: 2, paddingHorizontal: space.md, paddingVertical: space.xs },
   part: { flexBasis: 0, minWidth: 3, height: 12, borderRadius: 4 },
   hint: { textAlign: 'center' },

@@ -9,9 +9,20 @@ function percent(share) {
   return share < 1 && share >= 0.995 ? '>99%' : `${Math.round(share * 100)}%`;
 }
 
-/** Sums over many shifts are written in hours alone, which keeps them on one line. */
-const duration = (seconds) =>
-  seconds <= 12 * 3600 ? formatDuration(seconds) : `${formatCount(Math.round(seconds / 360) / 10)} h`;
+/** Sums over many shifts are all written in hours, which keeps them on one line and lets them be compared. */
+const duration = (seconds, { duration_s }) =>
+  duration_s <= 12 * 3600 || seconds < 3600
+    ? formatDuration(seconds)
+    : `${formatCount(Math.round(seconds / 360) / 10)} h`;
+
+/** With less of their time tracked than this, figures that rest on the route say so wherever they are shown. */
+const WELL_TRACKED = 0.8;
+
+/** Words for figures that rest on too few positions, or null. With no work either, they read "No data" anyway. */
+export function trackingGapOf({ pings, active_s, signal_coverage }) {
+  if (pings === 0) return active_s > 0 ? 'Not tracked' : null;
+  return (signal_coverage ?? 1) < WELL_TRACKED ? 'Partly tracked' : null;
+}
 
 const rate = (value) => (value > 0 && value < 0.05 ? '<0.1' : value.toFixed(1));
 const noLocation = () => 'No location was received, so this is unknown. It does not mean that the officer stood still.';
@@ -125,5 +136,5 @@ export const FIGURES = {
 /** A figure in words. One that lacks data says so and is never written as zero. */
 export function writeFigure(figures, name) {
   const value = knownFigure(figures, name);
-  return value === null ? NO_DATA : FIGURES[name].write(value);
+  return value === null ? NO_DATA : FIGURES[name].write(value, figures);
 }

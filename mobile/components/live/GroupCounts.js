@@ -1,4 +1,4 @@
-import { freshnessOf } from '@lotwarden/rules/tracking/freshness.js';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../../theme';
 import { formatCount } from '../../utils/format';
@@ -7,18 +7,8 @@ import { FRESHNESS } from './officerStatus';
 
 const GROUPS = Object.entries({ ...FRESHNESS, outside: { label: 'Outside lot', color: colors.danger } });
 
-function countsOf(officers, now) {
-  const counts = { green: 0, amber: 0, grey: 0, none: 0, outside: 0 };
-  for (const officer of officers) {
-    counts[freshnessOf(officer.position, now)] += 1;
-    if (officer.outside_lot) counts.outside += 1;
-  }
-  return counts;
-}
-
 /** The key to the markers' colours, with how many have each. Pressing one narrows the map and the list to it. */
-export default function GroupCounts({ officers, now, chosen, onChoose }) {
-  const counts = countsOf(officers, now);
+function GroupCounts({ chosen, onChoose, ...counts }) {
   return (
     <View role="group" aria-label="Officers by their last position" style={styles.strip}>
       {GROUPS.map(([group, { label, color }]) => (
@@ -48,6 +38,8 @@ export default function GroupCounts({ officers, now, chosen, onChoose }) {
     </View>
   );
 }
+
+export default memo(GroupCounts);
 
 const styles = StyleSheet.create({
   strip: {

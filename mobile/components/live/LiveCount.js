@@ -1,5 +1,3 @@
-import { isShiftOpen } from '@lotwarden/rules/tracking/shiftTime.js';
-import { useNow } from '../../hooks/useNow';
 import { useLiveQuery } from '../../store/live';
 import { colors } from '../../theme';
 import { countOf } from '../../utils/format';
@@ -7,10 +5,7 @@ import Text from '../Text';
 
 /** The number of officers on shift, for the header of a wide screen. */
 export default function LiveCount() {
-  const now = useNow();
-  const { count } = useLiveQuery(undefined, {
-    selectFromResult: ({ data }) => ({ count: data?.filter((shift) => isShiftOpen(shift, now)).length }),
-  });
+  const { count } = useLiveQuery(undefined, { selectFromResult: ({ data }) => ({ count: data?.length }) });
   if (count === undefined) return null;
   return (
     <Text variant="label" color={colors.white}>

@@ -1,13 +1,17 @@
-import { freshnessOf } from '@lotwarden/rules/tracking/freshness.js';
+import { useCallback } from 'react';
 import { FlatList } from 'react-native';
 import OfficerRow from './OfficerRow';
-import { ageOf } from './officerStatus';
 
 const keyOf = (officer) => officer.shift_id;
 
-export default function OfficerList({ officers, now, header, empty, onPress, onLocate }) {
+export default function OfficerList({ officers, header, empty, onPress, onLocate }) {
+  const renderItem = useCallback(
+    ({ item }) => <OfficerRow officer={item} onPress={onPress} onLocate={onLocate} />,
+    [onPress, onLocate],
+  );
   return (
     <FlatList
+      strictMode
       data={officers}
       keyExtractor={keyOf}
       tabIndex={0}
@@ -15,15 +19,7 @@ export default function OfficerList({ officers, now, header, empty, onPress, onL
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      renderItem={({ item }) => (
-        <OfficerRow
-          officer={item}
-          freshness={freshnessOf(item.position, now)}
-          age={ageOf(item.position, now)}
-          onPress={onPress}
-          onLocate={onLocate}
-        />
-      )}
+      renderItem={renderItem}
     />
   );
 }

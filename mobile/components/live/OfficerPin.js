@@ -4,7 +4,8 @@ import { initialsOf } from '../../utils/format';
 import { Pin } from '../map';
 import { FRESHNESS, warningsOf } from './officerStatus';
 
-function OfficerPin({ officer, freshness, age, onPress }) {
+function OfficerPin({ officer, onPress }) {
+  const { freshness, age } = officer;
   const { color, ink } = FRESHNESS[freshness];
   const warnings = warningsOf(officer);
   const initials = initialsOf(officer.full_name);

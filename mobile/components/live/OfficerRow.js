@@ -8,13 +8,13 @@ import Row from '../Row';
 import Text from '../Text';
 import { FRESHNESS, seenWords, warningsOf } from './officerStatus';
 
-function whereabouts({ tracking }, age) {
+function whereabouts({ tracking, age }) {
   if (!age) return 'No location';
   return tracking ? seenWords(age) : `${seenWords(age)}, tracking off`;
 }
 
-function OfficerRow({ officer, freshness, age, onPress, onLocate }) {
-  const { color, ink } = FRESHNESS[freshness];
+function OfficerRow({ officer, onPress, onLocate }) {
+  const { color, ink } = FRESHNESS[officer.freshness];
   const warnings = warningsOf(officer);
   return (
     <View style={styles.holder}>
@@ -29,7 +29,7 @@ function OfficerRow({ officer, freshness, age, onPress, onLocate }) {
             {officer.full_name}
           </Text>
           <Text variant="secondary" numberOfLines={1}>
-            {whereabouts(officer, age)} · {officer.lot_name}
+            {whereabouts(officer)} · {officer.lot_name}
           </Text>
           {warnings.length > 0 && (
             <View style={styles.warnings}>

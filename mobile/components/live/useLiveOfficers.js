@@ -1,8 +1,8 @@
-import { isShiftOpen } from '@lotwarden/rules/tracking/shiftTime.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useNow } from '../../hooks/useNow';
 import { useLiveQuery } from '../../store/live';
-import { isInGroup } from './officerStatus';
+import { matchesWords } from '../../utils/search';
+import { isInGroup, standingOf } from './officerStatus';
 
 /** Markers age by this clock alone, so they change colour when nothing arrives. */
 const AGEING_MS = 5000;
@@ -12,10 +12,10 @@ export function useLiveOfficers({ lotId, group, search }) {
   // A tab stays mounted behind other screens, where redrawing it would only slow them.
   const query = useLiveQuery(undefined, { skip: !useIsFocused() });
   const now = useNow(AGEING_MS);
-  const words = search.trim().toLowerCase();
-  const onShift = (query.data ?? []).filter((shift) => (!lotId || shift.lot_id === lotId) && isShiftOpen(shift, now));
-  const shown = onShift.filter(
-    (officer) => (!group || isInGroup(officer, group, now)) && officer.full_name.toLowerCase().includes(words),
-  );
-  return { query, now, onShift, shown };
+  const onShift = (query.data ?? [])
+    .map((item) => standingOf(item, now))
+    .filter((officer) => officer.open && (!lotId || officer.lot_id === lotId));
+  const matches = matchesWords(search);
+  const shown = onShift.filter((officer) => (!group || isInGroup(officer, group)) && matches(officer.full_name));
+  return { query, onShift, shown };
 }

@@ -15,9 +15,10 @@ const NO_INSETS = { top: 0, bottom: 0 };
 /**
  * A map that fills its parent, with Area, Line and Pin layers as children. It frames the positions in `fit` when there
  * first are some and whenever `fitKey` changes, and otherwise stays where the user put it. `insets` are the heights
- * that bars cover; `provisional` ones frame it again once they are final. The ref has `fitTo(positions)`.
+ * that bars cover; `provisional` ones frame it again once they are final. A map `inPage` leaves the mouse wheel to
+ * the page. The ref has `fitTo(positions)`.
  */
-export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_INSETS, onPress, style, children }) {
+export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_INSETS, inPage, onPress, children }) {
   const operator = useSelector(selectOperator);
   const surface = useRef(null);
   const [ready, setReady] = useState(false);
@@ -38,7 +39,7 @@ export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_IN
 
   if (!canDrawMap()) {
     return (
-      <View style={[styles.canvas, styles.missing, { paddingTop: insets.top, paddingBottom: insets.bottom }, style]}>
+      <View style={[styles.canvas, styles.missing, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <EmptyState
           icon="map-outline"
           title="No map in this build"
@@ -49,12 +50,13 @@ export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_IN
   }
 
   return (
-    <View style={[styles.canvas, style]}>
+    <View style={styles.canvas}>
       <MapViewContext value={view}>
         <MapSurface
           ref={surface}
           label={label}
           insets={insets}
+          inPage={inPage}
           tileUrl={tileUrl}
           onReady={() => setReady(true)}
           onPress={onPress}

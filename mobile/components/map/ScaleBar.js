@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme';
+import { colors, space } from '../../theme';
 import Text from '../Text';
 
 const LONGEST = 90;
@@ -10,15 +10,16 @@ export default function ScaleBar({ metresPerPoint }) {
   const metres = [5, 2, 1].map((step) => step * power).find((length) => length <= most);
   if (!metres) return null;
   return (
-    <View style={[styles.bar, { width: metres / metresPerPoint }]}>
-      <Text variant="caption" numberOfLines={1} allowFontScaling={false} style={styles.length}>
+    <View style={styles.scale}>
+      <Text variant="caption" allowFontScaling={false}>
         {metres < 1000 ? `${metres} m` : `${metres / 1000} km`}
       </Text>
+      <View style={[styles.bar, { width: metres / metresPerPoint }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.secondary },
-  length: { position: 'absolute', bottom: 4, left: 3, width: LONGEST },
+  scale: { padding: space.xs, paddingTop: 2, borderRadius: space.xs, backgroundColor: colors.frost },
+  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.secondary },
 });

@@ -5,10 +5,10 @@ import TextField from '../form/TextField';
 
 const PAUSE_MS = 300;
 
-/** Calls `onSearch` when the typing pauses. */
-export default function SearchField({ label, value = '', onSearch }) {
+/** Calls `onSearch` when the typing pauses, with undefined for no text. It is for plates unless `ofNames`. */
+export default function SearchField({ label, value = '', ofNames, onSearch }) {
   const [typed, setTyped] = useState(null);
-  const search = useEffectEvent(() => onSearch(typed.trim()));
+  const search = useEffectEvent(() => onSearch(typed.trim() || undefined));
 
   useEffect(() => {
     if (typed === null) return undefined;
@@ -31,7 +31,7 @@ export default function SearchField({ label, value = '', onSearch }) {
       value={typed ?? value}
       onChange={setTyped}
       maxLength={40}
-      autoCapitalize="characters"
+      autoCapitalize={ofNames ? 'none' : 'characters'}
       autoCorrect={false}
       enterKeyHint="search"
       style={styles.field}

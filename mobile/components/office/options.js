@@ -6,8 +6,5 @@ export const STATE_OPTIONS = Object.entries(STATE_NAMES).map(([value, label]) =>
 export const optionsOf = (records = [], label = 'name') =>
   records.map((record) => ({ value: record.id, label: record[label] }));
 
-export const plateOf = ({ plate, state, no_plate }) =>
-  no_plate ? 'No plate' : [plate, state].filter(Boolean).join(' · ');
-
 /** "America/New_York" is "New York". */
 export const zoneName = (zone) => zone.split('/').at(-1).replaceAll('_', ' ');

@@ -40,7 +40,7 @@ export default function ChartCard({ unit, bars, measure, onOpen, style }) {
 
   function describe({ worked, value }) {
     if (!worked) return 'No shifts';
-    return value === null ? NO_DATA : write(value);
+    return value === null ? NO_DATA : write(value, { duration_s: tallest });
   }
 
   const arrow = (step, icon, word) => (

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTimeZone } from '../../hooks/useTimeZone';
-import { useStaffQuery } from '../../store/oversight';
+import { useTeamQuery } from '../../store/office/team';
 import { space } from '../../theme';
 import SelectField from '../form/SelectField';
 import LotFilter from '../LotFilter';
+import { optionsOf, zoneName } from '../office/options';
 import Text from '../Text';
 import RangeDialog from './RangeDialog';
 import { presetsOn, writeRange } from './ranges';
@@ -15,7 +16,7 @@ const CHOOSE = 'Choose dates…';
 export default function ReportFilters({ filters: { from, to, lot_id, officer_id }, today, onChange }) {
   const timeZone = useTimeZone();
   const [choosing, setChoosing] = useState(false);
-  const { data: staff = [] } = useStaffQuery();
+  const { data: staff = [] } = useTeamQuery();
   const dates = writeRange({ from, to });
   const presets = presetsOn(today);
   const period = presets.find((preset) => preset.from === from && preset.to === to)?.label ?? dates;
@@ -42,10 +43,7 @@ export default function ReportFilters({ filters: { from, to, lot_id, officer_id 
         <SelectField
           hideLabel
           label="Officer"
-          options={[
-            { value: '', label: 'All officers' },
-            ...staff.map(({ id, full_name }) => ({ value: id, label: full_name })),
-          ]}
+          options={[{ value: '', label: 'All officers' }, ...optionsOf(staff, 'full_name')]}
           value={officer_id ?? ''}
           onChange={(id) => onChange({ officer_id: id || undefined })}
           style={styles.field}
@@ -53,7 +51,7 @@ export default function ReportFilters({ filters: { from, to, lot_id, officer_id 
       </View>
       <Text variant="secondary">
         Shifts that began {dates}
-        {timeZone ? `, ${timeZone.split('/').at(-1).replaceAll('_', ' ')} time` : ''}
+        {timeZone ? `, ${zoneName(timeZone)} time` : ''}
       </Text>
       {choosing && <RangeDialog range={{ from, to }} onChange={onChange} onClose={() => setChoosing(false)} />}
     </View>

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Chip from '../Chip';
+import { trackingGapOf } from '../figures/catalogue';
 import Text from '../Text';
 
-/** Whose figures a row holds, marked when they rest on mock locations. */
+/** Whose figures a row holds, marked when they rest on mock locations or on too few positions. */
 export default function RowTitle({ title, note, figures }) {
+  const gap = trackingGapOf(figures);
   return (
     <View style={styles.title}>
       <Text variant="strong" numberOfLines={2}>
@@ -11,6 +13,7 @@ export default function RowTitle({ title, note, figures }) {
       </Text>
       <Text variant="caption">{note}</Text>
       {figures.mocked_pings > 0 && <Chip tone="alert" icon="warning" label="Mock locations" />}
+      {gap && <Chip icon="cloud-offline-outline" label={gap} />}
     </View>
   );
 }

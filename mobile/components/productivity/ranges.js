@@ -1,4 +1,11 @@
-import { addDays, endOfMonth, format, isValid, parseISO, startOfMonth, startOfYear, subMonths } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfYear } from 'date-fns/startOfYear';
+import { subMonths } from 'date-fns/subMonths';
 
 // Days are bare dates, which the server reads in the operator's zone. Here they are only counted on a calendar.
 export const dayText = (date) => format(date, 'yyyy-MM-dd');

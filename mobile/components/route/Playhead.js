@@ -2,11 +2,13 @@ import { colors } from '../../theme';
 import { initialsOf } from '../../utils/format';
 import { Line, Pin } from '../map';
 import { stateAt, wayTo } from './routeShape';
+import { useClock } from './useReplay';
 
 const TAIL_MS = 5 * 60_000;
 
 /** The only layer that changes while a replay runs: the officer, and the last minutes of their way. */
-export default function Playhead({ shape, at, name }) {
+export default function Playhead({ shape, clock, name }) {
+  const at = useClock(clock, (state) => state.at);
   const replaying = at !== null;
   const way = wayTo(shape, at ?? Infinity, TAIL_MS);
   if (!way) return null;

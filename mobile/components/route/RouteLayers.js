@@ -2,21 +2,20 @@ import { memo, useMemo } from 'react';
 import { colors } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { Area, Line, LotOutlines, Pin } from '../map';
-import { gather, useMapView } from '../map/gather';
-import { hasPlace } from './routeShape';
-import { vehicleOf } from './violationWords';
+import { gather, placeInView, useMapView } from '../map/gather';
 
-const STOP_ROOM = { width: 72, height: 44 };
+const STOP_ROOM = { width: 84, height: 56 };
 /** Beyond this many pings the laps lie over each other, and a thinner line keeps them apart. */
 const DENSE_PINGS = 600;
 
 /** A lone ping is drawn as a dot. */
 const drawable = (points) => (points.length > 1 ? points : [points[0], points[0]]);
 
-function RouteLayers({ route, shape, showsMissed, faded, onViolationPress }) {
+function RouteLayers({ route, shape, showsMissed, faded }) {
   const view = useMapView();
   const lots = useMemo(() => (route.lot ? [route.lot] : []), [route.lot]);
   const longestFirst = useMemo(() => [...route.stops].sort((a, b) => b.duration_s - a.duration_s), [route.stops]);
+  const stops = placeInView(longestFirst, (stop) => stop, view);
   const line = { color: faded ? colors.brandSoft : colors.brand, width: route.pings.length > DENSE_PINGS ? 2 : 4 };
 
   return (
@@ -39,7 +38,7 @@ function RouteLayers({ route, shape, showsMissed, faded, onViolationPress }) {
           raised
         />
       ))}
-      {gather(longestFirst, (stop) => stop, view, STOP_ROOM).map(({ position, items: [stop] }) => (
+      {gather(stops, STOP_ROOM).map(({ position, items: [stop] }) => (
         <Pin
           key={stop.from}
           position={position}
@@ -51,20 +50,6 @@ function RouteLayers({ route, shape, showsMissed, faded, onViolationPress }) {
           layer={1}
         />
       ))}
-      {shape.violations
-        .filter(({ violation }) => hasPlace(violation))
-        .map(({ violation, order }) => (
-          <Pin
-            key={violation.client_uuid}
-            position={violation}
-            label={`Violation ${order}: ${vehicleOf(violation)}${violation.status === 'void' ? ', void' : ''}`}
-            text={order}
-            size={28}
-            color={violation.status === 'void' ? colors.markerGrey : colors.danger}
-            layer={3}
-            onPress={onViolationPress && (() => onViolationPress(violation))}
-          />
-        ))}
     </>
   );
 }

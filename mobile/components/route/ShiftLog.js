@@ -4,8 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { formatDuration } from '../../utils/format';
 import ListRow from '../ListRow';
 import StatusChip from '../StatusChip';
-import { hasPlace } from './routeShape';
-import { vehicleOf } from './violationWords';
+import { violationRowOf } from './violationWords';
 
 const ENDINGS = {
   officer: 'By the officer',
@@ -29,14 +28,9 @@ function entriesOf({ shift, stops, silences }, shape) {
         title: `No signal for ${lengthOf(silence)}`,
       }),
     ),
-    ...shape.violations.map(({ violation, order }) => ({
-      ...entry(order, violation.issued_at, {
-        initials: String(order),
-        tone: violation.status === 'void' ? 'neutral' : 'error',
-        title: vehicleOf(violation),
-        subtitle: hasPlace(violation) ? violation.number : `${violation.number} · No position`,
-      }),
-      violation,
+    ...shape.violations.map((numbered) => ({
+      ...entry(numbered.order, numbered.violation.issued_at, violationRowOf(numbered)),
+      violation: numbered.violation,
     })),
     ...(shift.ended_at
       ? [entry('end', shift.ended_at, { icon: 'checkmark', title: 'Shift ended', subtitle: ENDINGS[shift.end_reason] })]
@@ -52,7 +46,8 @@ function ShiftLog({ route, shape, header, footer, onSeek, onViolationPress }) {
     <FlatList
       data={entries}
       tabIndex={0}
-      windowSize={5}
+      windowSize={3}
+      initialNumToRender={4}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       renderItem={({ item: { time, row, violation } }) => (

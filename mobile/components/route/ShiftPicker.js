@@ -7,6 +7,7 @@ import Dialog from '../Dialog';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import LoadError from '../LoadError';
+import Loading from '../Loading';
 import Text from '../Text';
 
 /** The shift on show, as a button that lists the officer's others. `query` pages through them, newest first. */
@@ -44,6 +45,7 @@ export default function ShiftPicker({ shift, query, onPick }) {
       {open && (
         <Dialog title="Pick a shift" onClose={() => setOpen(false)}>
           {query.error && <LoadError query={query} stale />}
+          {query.isFetching && !query.currentData && <Loading />}
           <View style={styles.list}>
             {query.currentData?.pages
               .flatMap((page) => page.items)

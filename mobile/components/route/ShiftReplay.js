@@ -5,27 +5,27 @@ import { space } from '../../theme';
 import ShiftFigures from '../figures/ShiftFigures';
 import MapWithPanel from '../map/MapWithPanel';
 import Section from '../Section';
+import OnShiftNow from './OnShiftNow';
 import ReplayControls from './ReplayControls';
 import RouteMap from './RouteMap';
 import RouteNotices from './RouteNotices';
-import { shapeRoute } from './routeShape';
+import { shapeOf } from './routeShape';
 import ShiftLog from './ShiftLog';
-import { useReplay } from './useReplay';
+import { useReplayClock } from './useReplay';
 
 /** One shift's map, replay, figures and log. `picker` and `notice` head the panel, and `footer` ends it. */
 export default function ShiftReplay({ route, picker, notice, footer }) {
   const { navigate } = useNavigation();
-  const shape = useMemo(() => shapeRoute(route), [route]);
+  const shape = shapeOf(route);
   const from = Date.parse(route.shift.started_at);
-  const replay = useReplay(from, from + route.figures.duration_s * 1000);
+  const clock = useReplayClock(from, from + route.figures.duration_s * 1000);
   const [open, setOpen] = useState(false);
-  const { seek } = replay;
   const showMoment = useCallback(
     (time) => {
       setOpen(false);
-      seek(time);
+      clock.seek(time);
     },
-    [seek],
+    [clock],
   );
   const openRecord = useCallback(({ id }) => navigate('ViolationRecord', { id }), [navigate]);
 
@@ -33,6 +33,7 @@ export default function ShiftReplay({ route, picker, notice, footer }) {
     () => (
       <View style={styles.header}>
         {notice}
+        {route.shift.ended_at ? null : <OnShiftNow position={route.pings.at(-1)} />}
         <RouteNotices route={route} />
         <ShiftFigures figures={route.figures} />
         <Section title="Log" />
@@ -47,8 +48,8 @@ export default function ShiftReplay({ route, picker, notice, footer }) {
       open={open}
       onOpenChange={setOpen}
       heading={picker}
-      controls={shape.runs.length > 0 && <ReplayControls route={route} shape={shape} replay={replay} />}
-      renderMap={(insets) => <RouteMap route={route} at={replay.at} insets={insets} onViolationPress={openRecord} />}
+      controls={shape.runs.length > 0 && <ReplayControls route={route} shape={shape} clock={clock} />}
+      renderMap={(insets) => <RouteMap route={route} clock={clock} insets={insets} onViolationPress={openRecord} />}
     >
       <ShiftLog
         route={route}

@@ -2,7 +2,7 @@ import { inTimeOrder } from '@lotwarden/rules/tracking/pings.js';
 import { splitWhere } from '@lotwarden/rules/tracking/runs.js';
 
 /** The index of the last item that starts at or before an instant, or -1. */
-export function indexAt(items, time) {
+function indexAt(items, time) {
   let [low, high] = [0, items.length];
   while (low < high) {
     const middle = (low + high) >> 1;
@@ -22,8 +22,7 @@ function runsOf({ pings, silences, ignored = [] }) {
   return splitWhere(points, (a, b) => indexAt(cuts, a.time) !== indexAt(cuts, b.time));
 }
 
-/** A route as the map and the replay use it: instants as numbers, lines ready to draw, violations numbered. */
-export function shapeRoute(route) {
+function shapeRoute(route) {
   const runs = runsOf(route);
   return {
     runs: runs.map((points) => ({ time: points[0].time, points })),
@@ -35,6 +34,14 @@ export function shapeRoute(route) {
       .sort((a, b) => a.time - b.time)
       .map((entry, index) => ({ ...entry, order: index + 1 })),
   };
+}
+
+const shapes = new WeakMap();
+
+/** A route as the map and the replay use it: instants as numbers, lines ready to draw, violations numbered. */
+export function shapeOf(route) {
+  if (!shapes.has(route)) shapes.set(route, shapeRoute(route));
+  return shapes.get(route);
 }
 
 /**

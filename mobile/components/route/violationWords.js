@@ -1,1 +1,12 @@
-export const vehicleOf = ({ no_plate, plate, state }) => (no_plate ? 'No plate' : `${plate} · ${state}`);
+import { vehicleName } from '../../utils/vehicleName';
+import { hasPlace } from './routeShape';
+
+export { vehicleName as vehicleOf };
+
+/** The ListRow of a violation, under the number that its pin has. */
+export const violationRowOf = ({ violation, order }) => ({
+  initials: String(order),
+  tone: violation.status === 'void' ? 'neutral' : 'error',
+  title: vehicleName(violation),
+  subtitle: hasPlace(violation) ? violation.number : `${violation.number} · No position`,
+});

@@ -10,7 +10,7 @@ export default function Backdrop({ tileUrl }) {
   const map = useMap();
 
   useEffect(() => {
-    const grid = new GridLayer({ className: 'map-grid', zIndex: 0 }).addTo(map);
+    const grid = new GridLayer({ className: 'map-grid', tileSize: 512, zIndex: 0 }).addTo(map);
     return () => void grid.remove();
   }, [map]);
 

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { Polyline, useMap } from 'react-leaflet';
 import { colors } from '../../theme';
 
@@ -15,6 +15,7 @@ function paneOf(map, name) {
 
 function Line({ points, color = colors.brand, width = 3, dashed = false, raised = false, testID }) {
   const map = useMap();
+  const look = useMemo(() => ({ color, weight: width, dashArray: dashed ? '6 8' : undefined }), [color, width, dashed]);
   if (points.length < 2) return null;
   return (
     <Polyline
@@ -23,7 +24,7 @@ function Line({ points, color = colors.brand, width = 3, dashed = false, raised 
       positions={points}
       interactive={false}
       smoothFactor={0.5}
-      pathOptions={{ color, weight: width, dashArray: dashed ? '6 8' : undefined }}
+      pathOptions={look}
     />
   );
 }

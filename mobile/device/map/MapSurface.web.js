@@ -1,7 +1,7 @@
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { MapContainer } from 'react-leaflet';
-import { colors } from '../../theme';
+import { colors, fonts, shadows } from '../../theme';
 import Backdrop from './Backdrop.web';
 import './map.css';
 import { FIT_MARGIN, viewOf } from './view';
@@ -9,7 +9,8 @@ import { FIT_MARGIN, viewOf } from './view';
 export const canDrawMap = () => true;
 
 /** Leaflet, over the operator's tiles or a plain grid. */
-export default function MapSurface({ ref, label, insets, tileUrl, onReady, onPress, onViewChange, children }) {
+export default function MapSurface({ ref, label, insets, inPage, tileUrl, children, ...handlers }) {
+  const { onReady, onPress, onViewChange } = handlers;
   const [map, setMap] = useState(null);
 
   useImperativeHandle(ref, () => ({
@@ -39,12 +40,12 @@ export default function MapSurface({ ref, label, insets, tileUrl, onReady, onPre
 
   useEffect(() => {
     if (!map) return undefined;
-    const handlers = { click: (event) => handleClick(event), moveend: () => handleMove() };
+    const events = { click: (event) => handleClick(event), moveend: () => handleMove() };
     const observer = new ResizeObserver((entries) => handleResize(entries));
-    map.on(handlers);
+    map.on(events);
     observer.observe(map.getContainer());
     return () => {
-      map.off(handlers);
+      map.off(events);
       observer.disconnect();
     };
   }, [map]);
@@ -64,6 +65,8 @@ export default function MapSurface({ ref, label, insets, tileUrl, onReady, onPre
       maxZoom={21}
       zoomSnap={0.25}
       attributionControl={false}
+      fadeAnimation={false}
+      scrollWheelZoom={!inPage}
       trackResize={false}
       zoomControl={false}
     >
@@ -80,4 +83,7 @@ const style = {
   background: colors.strip,
   '--grid': colors.wash8,
   '--focus': colors.brand,
+  '--text': colors.text,
+  '--font': fonts.body,
+  '--shadow': shadows.soft.boxShadow,
 };

@@ -1,18 +1,41 @@
-import { divIcon } from 'leaflet';
+import { divIcon, DomUtil } from 'leaflet';
 import { useEffect, useMemo, useState } from 'react';
-import { createPortal } from 'react-dom';
 import { Marker } from 'react-leaflet';
-import PinFace from './PinFace';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback';
+import { colors, sizes } from '../../theme';
 
 const LAYER_STEP = 2000;
 
-/** React draws the face into an empty Leaflet icon, so a name is never handed to Leaflet, which would read it as HTML. */
+/** The web's PinFace. It is built from elements, as Leaflet would read a string, and so a name, as HTML. */
+function drawFace({ text, caption, size, color = colors.brand, ink = colors.white, rim = colors.white, badge }) {
+  const face = DomUtil.create('div', size > 0 ? 'map-face' : 'map-face map-face-lifted');
+  const add = (className, words, style) => {
+    const part = DomUtil.create('div', className, face);
+    part.textContent = words ?? '';
+    Object.assign(part.style, style);
+  };
+  const disc = { width: `${size}px`, height: `${size}px`, fontSize: `${Math.max(12, size / 3)}px` };
+  if (size > 0) add('map-disc', text, { ...disc, color: ink, backgroundColor: color, borderColor: rim });
+  if (badge) add('map-badge', '', { backgroundColor: badge });
+  if (caption) add('map-caption', caption);
+  return face;
+}
+
 export default function Pin({ position, label, layer = 0, size = 32, onPress, onDragEnd, ...face }) {
-  const [holder] = useState(() => document.createElement('div'));
+  const { text, caption, color, ink, rim, badge } = face;
   const [element, setElement] = useState(null);
-  const icon = useMemo(() => divIcon({ html: holder, className: 'map-pin', iconSize: [size, size] }), [holder, size]);
-  const place = useMemo(() => [position.lat, position.lng], [position.lat, position.lng]);
   const interactive = Boolean(onPress || onDragEnd);
+  const target = interactive ? Math.max(size, sizes.target) : size;
+  const place = useMemo(() => [position.lat, position.lng], [position.lat, position.lng]);
+  const icon = useMemo(
+    () =>
+      divIcon({
+        html: drawFace({ text, caption, size, color, ink, rim, badge }),
+        className: 'map-pin',
+        iconSize: [target, target],
+      }),
+    [text, caption, size, color, ink, rim, badge, target],
+  );
 
   useEffect(() => {
     if (!element || !label) return;
@@ -20,24 +43,27 @@ export default function Pin({ position, label, layer = 0, size = 32, onPress, on
     element.setAttribute('role', interactive ? 'button' : 'img');
   }, [element, label, interactive]);
 
-  const eventHandlers = {
-    click: () => onPress?.(),
-    keydown: ({ originalEvent }) => ['Enter', ' '].includes(originalEvent.key) && onPress?.(),
-    dragend: ({ target }) => onDragEnd({ ...target.getLatLng().wrap() }),
-  };
+  const press = useSteadyCallback(() => onPress?.());
+  const drop = useSteadyCallback(({ target }) => onDragEnd({ ...target.getLatLng().wrap() }));
+  const eventHandlers = useMemo(
+    () => ({
+      add: ({ target }) => setElement(target.getElement()),
+      click: press,
+      keydown: ({ originalEvent }) => ['Enter', ' '].includes(originalEvent.key) && press(),
+      dragend: drop,
+    }),
+    [press, drop],
+  );
 
   return (
-    <>
-      <Marker
-        position={place}
-        icon={icon}
-        interactive={interactive}
-        keyboard={interactive}
-        draggable={Boolean(onDragEnd)}
-        zIndexOffset={layer * LAYER_STEP}
-        eventHandlers={{ ...eventHandlers, add: ({ target }) => setElement(target.getElement()) }}
-      />
-      {createPortal(<PinFace size={size} {...face} />, holder)}
-    </>
+    <Marker
+      position={place}
+      icon={icon}
+      interactive={interactive}
+      keyboard={interactive}
+      draggable={Boolean(onDragEnd)}
+      zIndexOffset={layer * LAYER_STEP}
+      eventHandlers={eventHandlers}
+    />
   );
 }

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, radii, shadows, type } from '../../theme';
+import { colors, radii, shadows, sizes, type } from '../../theme';
 
 const CAPTION_HEIGHT = 20;
 
-/** What a pin looks like on every platform: a disc on its position with a caption under it, or a caption alone above it. */
+/** What a pin looks like on a phone: a disc on its position with a caption under it, or a caption alone above it. */
 function PinFace({ text, caption, size, color = colors.brand, ink = colors.white, rim = colors.white, badge }) {
   const disc = { width: size, height: size, backgroundColor: color, borderColor: rim };
   return (
@@ -31,7 +31,15 @@ function PinFace({ text, caption, size, color = colors.brand, ink = colors.white
 export default memo(PinFace);
 
 const styles = StyleSheet.create({
-  face: { alignItems: 'center', padding: 4, pointerEvents: 'none' },
+  // A native marker is pressed anywhere in its picture, so the clear margin is part of the target.
+  face: {
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 4,
+    pointerEvents: 'none',
+  },
   balanced: { paddingTop: 4 + CAPTION_HEIGHT },
   lifted: { paddingBottom: 10 + CAPTION_HEIGHT },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, borderWidth: 2, ...shadows.soft },

@@ -24,3 +24,52 @@
 .leaflet-container .map-pin.leaflet-interactive:active {
   opacity: 0.7;
 }
+
+.map-face {
+  position: relative;
+  flex: none;
+  font: 600 12px/20px var(--font);
+  pointer-events: none;
+}
+
+.map-disc,
+.map-badge {
+  box-sizing: border-box;
+  border: 2px solid white;
+  border-radius: 50%;
+}
+
+.map-disc {
+  display: grid;
+  place-content: center;
+  font-weight: 700;
+  box-shadow: var(--shadow);
+}
+
+.map-badge {
+  position: absolute;
+  top: -2px;
+  right: -2px;
+  width: 14px;
+  height: 14px;
+}
+
+.map-caption {
+  position: absolute;
+  top: 100%;
+  left: 50%;
+  max-width: 166px;
+  padding: 0 7px;
+  overflow: hidden;
+  border-radius: 10px;
+  color: var(--text);
+  background: white;
+  box-shadow: var(--shadow);
+  text-overflow: ellipsis;
+  white-space: nowrap;
+  transform: translateX(-50%);
+}
+
+.map-face-lifted .map-caption {
+  top: -23px;
+}

@@ -1,4 +1,3 @@
-import { metresBetween } from '@lotwarden/rules/tracking/geo.js';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import GroupCounts from '../../components/live/GroupCounts';
@@ -7,16 +6,16 @@ import LiveHeading from '../../components/live/LiveHeading';
 import NobodyShown from '../../components/live/NobodyShown';
 import OfficerList from '../../components/live/OfficerList';
 import OfficerPins from '../../components/live/OfficerPins';
-import OfficersHere from '../../components/live/OfficersHere';
+import OfficerRow from '../../components/live/OfficerRow';
+import { countsOf } from '../../components/live/officerStatus';
 import { useLiveOfficers } from '../../components/live/useLiveOfficers';
 import LoadError from '../../components/LoadError';
 import { cornersOf, LotOutlines, MapCanvas } from '../../components/map';
+import CrowdDialog from '../../components/map/CrowdDialog';
+import { isOneSpot } from '../../components/map/gather';
 import MapWithPanel from '../../components/map/MapWithPanel';
 import Screen from '../../components/Screen';
 import { selectLots, selectOperator, selectTypes } from '../../store/reference/selectors';
-
-/** Officers this close together would still share a pin after zooming in on them. */
-const SAME_SPOT_M = 25;
 
 /** A new operator has nobody to watch yet, so the card with its first steps starts open. */
 const selectIsUnready = (state) =>
@@ -29,7 +28,7 @@ export default function LiveMap({ navigation, route: { params } }) {
   const [crowd, setCrowd] = useState(null);
   const isUnready = useSelector(selectIsUnready);
   const [chosenOpen, setOpen] = useState(null);
-  const { query, now, onShift, shown } = useLiveOfficers({ lotId, group, search });
+  const { query, onShift, shown } = useLiveOfficers({ lotId, group, search });
   const allLots = useSelector(selectLots);
   const lots = useMemo(() => allLots.filter((lot) => !lotId || lot.id === lotId), [allLots, lotId]);
   const map = useRef(null);
@@ -48,7 +47,7 @@ export default function LiveMap({ navigation, route: { params } }) {
   }, []);
   const openGroup = useCallback((officers) => {
     const positions = officers.map((officer) => officer.position);
-    if (positions.every((position) => metresBetween(position, positions[0]) < SAME_SPOT_M)) setCrowd(officers);
+    if (isOneSpot(positions)) setCrowd(new Set(officers.map((officer) => officer.shift_id)));
     else map.current.fitTo(positions);
   }, []);
 
@@ -77,7 +76,7 @@ export default function LiveMap({ navigation, route: { params } }) {
             filters={[lotId && lots[0]?.name, search && `“${search}”`].filter(Boolean).join(' · ')}
           />
         }
-        summary={query.data && <GroupCounts officers={onShift} now={now} chosen={group} onChoose={setGroup} />}
+        summary={query.data && <GroupCounts {...countsOf(onShift)} chosen={group} onChoose={setGroup} />}
         filters={<LiveFilters lotId={lotId} search={search} onLot={setLot} onSearch={setSearch} />}
         renderMap={(insets) => (
           <MapCanvas
@@ -88,20 +87,27 @@ export default function LiveMap({ navigation, route: { params } }) {
             insets={insets}
           >
             <LotOutlines lots={lots} />
-            <OfficerPins officers={shown} now={now} onOfficerPress={openOfficer} onGroupPress={openGroup} />
+            <OfficerPins officers={shown} onOfficerPress={openOfficer} onGroupPress={openGroup} />
           </MapCanvas>
         )}
       >
         <OfficerList
           officers={shown}
-          now={now}
           header={query.data && query.error ? <LoadError query={query} stale /> : null}
           empty={<NobodyShown query={query} onClear={(lotId || group || search) && clearFilters} />}
           onPress={openOfficer}
           onLocate={locate}
         />
       </MapWithPanel>
-      {crowd && <OfficersHere officers={crowd} now={now} onPress={openOfficer} onClose={() => setCrowd(null)} />}
+      {crowd && (
+        <CrowdDialog title="Officers here" onClose={() => setCrowd(null)}>
+          {onShift
+            .filter((officer) => crowd.has(officer.shift_id))
+            .map((officer) => (
+              <OfficerRow key={officer.shift_id} officer={officer} onPress={openOfficer} />
+            ))}
+        </CrowdDialog>
+      )}
     </Screen>
   );
 }

@@ -53,7 +53,7 @@ export default function Productivity({ navigation, route: { params = {} } }) {
       <ReportFilters filters={filters} today={today} onChange={(changes) => navigation.setParams(changes)} />
       {report?.totals.shifts > 0 && (
         <>
-          <ShiftFigures figures={report.totals} sideBySide={isWide} />
+          <ShiftFigures figures={report.totals} onPage />
           <Charts report={report} range={filters} onOpenRange={openShifts} />
           <Segmented
             label="Rows"

@@ -6,14 +6,12 @@ import RowTitle from '../../components/productivity/RowTitle';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsWide } from '../../hooks/useIsWide';
 import { useNow } from '../../hooks/useNow';
 import { useProductivityQuery, useShiftsInfiniteQuery } from '../../store/oversight';
 import { countOf } from '../../utils/format';
 
 /** The shifts behind a row or a bar of the Productivity screen. */
 export default function ProductivityShifts({ navigation, route: { params = {} } }) {
-  const isWide = useIsWide();
   const format = useFormat();
   const today = format.day(useNow());
   const { lot_id, officer_id } = params;
@@ -34,7 +32,7 @@ export default function ProductivityShifts({ navigation, route: { params = {} } 
       <Text variant="secondary">
         {countOf(report.totals.shifts, 'shift')}, {writeRange(filters)}
       </Text>
-      <ShiftFigures figures={report.totals} sideBySide={isWide} />
+      <ShiftFigures figures={report.totals} onPage />
     </>
   );
 

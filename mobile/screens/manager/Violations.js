@@ -1,8 +1,8 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
 import { formatDateTime } from '@lotwarden/rules/time.js';
+import { useWindowDimensions } from 'react-native';
 import Banner from '../../components/Banner';
 import DataList from '../../components/DataList';
-import { plateOf } from '../../components/office/options';
 import FilterBar from '../../components/office/violations/FilterBar';
 import { isFiltered, queryOf } from '../../components/office/violations/filters';
 import Standing from '../../components/office/violations/Standing';
@@ -10,6 +10,7 @@ import Screen from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { exportViolations, useViolationListInfiniteQuery } from '../../store/office/violations';
+import { vehicleName } from '../../utils/vehicleName';
 
 const EMPTY = {
   icon: 'receipt-outline',
@@ -19,8 +20,11 @@ const EMPTY = {
 const NO_MATCH = {
   icon: 'search-outline',
   title: 'No violation matches',
-  message: 'A search needs the whole plate or number. Change it, or clear the filters.',
+  message: 'Search by the start of a plate or by a violation’s number, or clear the filters.',
 };
+
+/** In a narrower window the table leaves out the lot and the officer, which the filters and the record still show. */
+const ROOMY_WINDOW = 1200;
 
 const dueOf = (violation) => (violation.amount_due_cents ? formatMoney(violation.amount_due_cents) : '');
 const standing = (violation) => <Standing violation={violation} />;
@@ -28,6 +32,7 @@ const standing = (violation) => <Standing violation={violation} />;
 export default function Violations({ navigation, route }) {
   const filters = route.params ?? {};
   const zone = useTimeZone();
+  const roomy = useWindowDimensions().width >= ROOMY_WINDOW;
   const query = queryOf(filters, zone);
   const violations = useViolationListInfiniteQuery(query);
   const exporting = useAction(() => exportViolations(query));
@@ -47,17 +52,17 @@ export default function Violations({ navigation, route }) {
           </>
         }
         columns={[
-          { title: 'Plate', flex: 1.2, render: plateOf },
+          { title: 'Plate', flex: 1.2, render: vehicleName },
           { title: 'Number', flex: 1.1, render: (violation) => violation.number },
-          { title: 'Issued', flex: 1.7, render: issued },
+          { title: 'Issued', flex: 1.45, render: issued },
           { title: 'Type', flex: 1.4, render: (violation) => violation.type_label },
-          { title: 'Lot', flex: 1.2, render: (violation) => violation.lot_name },
-          { title: 'Officer', flex: 1.2, render: (violation) => violation.officer_name },
+          { title: 'Lot', flex: 1.4, needsRoom: true, render: (violation) => violation.lot_name },
+          { title: 'Officer', flex: 1.3, needsRoom: true, render: (violation) => violation.officer_name },
           { title: 'Status', flex: 1.3, render: standing },
-          { title: 'Due', flex: 0.7, align: 'right', render: dueOf },
-        ]}
+          { title: 'Due', flex: 0.8, align: 'right', render: dueOf },
+        ].filter((column) => roomy || !column.needsRoom)}
         row={(violation) => ({
-          title: plateOf(violation),
+          title: vehicleName(violation),
           subtitle: `${violation.type_label} · ${violation.lot_name}\n${violation.number} · ${issued(violation)}`,
           children: standing(violation),
           trailing: dueOf(violation),

@@ -6,10 +6,14 @@ import { liveSlice } from './slice';
 
 /** However many positions arrive, the screen is redrawn at most this often. */
 const REDRAW_MS = 300;
+/** The link is remade whenever its token runs out, and so short a gap is not worth a notice. */
+const LINK_GRACE_MS = 2000;
 
 async function followPositions(_, { dispatch, getCacheEntry, updateCachedData, cacheEntryRemoved }) {
   const waiting = new Map();
+  const showLink = (linked) => dispatch(liveSlice.actions.linkChanged(linked));
   let stale = false;
+  let grace;
 
   // A reply on its way may be older than what was pushed meanwhile, so pushes wait for it and are applied on top.
   function redraw() {
@@ -30,17 +34,24 @@ async function followPositions(_, { dispatch, getCacheEntry, updateCachedData, c
       for (const item of items) waiting.set(item.shift_id, latestOf(waiting.get(item.shift_id), item));
     },
     onLink(linked) {
-      dispatch(liveSlice.actions.linkChanged(linked));
+      if (!linked) {
+        grace ??= setTimeout(() => showLink(false), LINK_GRACE_MS);
+        return;
+      }
+      clearTimeout(grace);
+      grace = undefined;
+      showLink(true);
       // What changed while the link was down was never pushed, and what was waiting may have been overtaken.
-      if (linked) waiting.clear();
-      stale ||= linked;
+      waiting.clear();
+      stale = true;
     },
   });
 
   await cacheEntryRemoved;
   clearInterval(timer);
+  clearTimeout(grace);
   stop();
-  dispatch(liveSlice.actions.linkChanged(null));
+  showLink(null);
 }
 
 const liveApi = api.injectEndpoints({

@@ -1,6 +1,6 @@
-const collator = new Intl.Collator(undefined, { numeric: true });
+import { byText } from '../../utils/order';
 
-export const byName = (a, b) => collator.compare(a.full_name, b.full_name);
+export const byName = byText('full_name');
 
 const timeOf = (item) => (item?.position ? Date.parse(item.position.recorded_at) : -Infinity);
 

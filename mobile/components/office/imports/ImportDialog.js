@@ -42,7 +42,7 @@ export default function ImportDialog({ list, title, help, sample, onClose }) {
           onAnswer={(option) => sending.run(attempt.file, { ...attempt.options, ...option })}
         />
       ) : (
-        <Text>{help}</Text>
+        <Text>{help} If a row is bad, nothing is imported.</Text>
       )}
       {deviceError ? <Banner tone="error" message={deviceError.message} /> : null}
       {attempt?.result ? (

@@ -10,15 +10,7 @@ import SelectField from '../../form/SelectField';
 import FormDialog from '../FormDialog';
 import InstantField from '../InstantField';
 import PlateFields from './PlateFields';
-
-function zoneOptions(lots) {
-  const zones = [...new Set(lots.map((lot) => lot.partner_zone_code).filter(Boolean))];
-  const lotsIn = (zone) => lots.filter((lot) => lot.partner_zone_code === zone).map((lot) => lot.name);
-  return [
-    { value: '', label: 'Every lot' },
-    ...zones.map((zone) => ({ value: zone, label: `${lotsIn(zone).join(', ')} (zone ${zone})` })),
-  ];
-}
+import { zoneOptions } from './zones';
 
 export default function PermitDialog({ onClose }) {
   const timeZone = useTimeZone();

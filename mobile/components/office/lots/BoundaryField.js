@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { currentPosition } from '../../../device/location';
+import { selectOperator } from '../../../store/reference/selectors';
 import { colors, radii } from '../../../theme';
 import Banner from '../../Banner';
 import Button from '../../Button';
@@ -12,6 +14,8 @@ import CoordinatesDialog from './CoordinatesDialog';
 import { useBoundaryDrawing } from './useBoundaryDrawing';
 
 const NO_POSITION = 'Your position is not available. Allow location for this app, or type the corners.';
+const NO_BEARINGS =
+  'Start from where you stand, or type the corners’ coordinates. To draw over streets, an admin adds a map tile address in Settings.';
 
 /** Draws a GeoJSON polygon. `neighbours` are the other lots, which give bearings on a map without tiles. */
 export default function BoundaryField({ value, onChange, error, neighbours }) {
@@ -21,6 +25,14 @@ export default function BoundaryField({ value, onChange, error, neighbours }) {
   // The map stays put while corners are tapped in, and moves only to what arrives from elsewhere.
   const [framed, setFramed] = useState(0);
   const { corners, selected } = drawing;
+  const hasStreets = Boolean(useSelector(selectOperator)?.tile_url) || Platform.OS !== 'web';
+  // A bare grid says nothing of where on Earth a tap would land.
+  const hasBearings = hasStreets || corners.length > 0 || neighbours.length > 0;
+
+  function help() {
+    if (corners.length > 0) return `Drag a corner to move it. Tap the map to add one after corner ${selected + 1}.`;
+    return hasBearings ? 'Tap the map at each corner in turn, or start from where you stand.' : NO_BEARINGS;
+  }
 
   const reframing = (edit) => (input) => {
     edit(input);
@@ -37,34 +49,33 @@ export default function BoundaryField({ value, onChange, error, neighbours }) {
 
   return (
     <FieldFrame label="Boundary" error={error && !value ? 'Draw the boundary, with three corners or more.' : error}>
-      <Text variant="secondary">
-        {corners.length === 0
-          ? 'Tap the map at each corner in turn, or start from where you stand.'
-          : `Drag a corner to move it. Tap the map to add one after corner ${selected + 1}.`}
-      </Text>
-      <View style={styles.map}>
-        <MapCanvas
-          label="Boundary map"
-          fit={corners.length > 0 ? corners : neighbours.flatMap((lot) => cornersOf(lot.boundary))}
-          fitKey={framed}
-          onPress={drawing.add}
-        >
-          <LotOutlines lots={neighbours} />
-          {corners.length > 1 ? <Area geometry={value} color={colors.headerEnd} /> : null}
-          {corners.map((corner, index) => (
-            <Pin
-              key={index}
-              position={corner}
-              label={`Corner ${index + 1}`}
-              text={String(index + 1)}
-              color={index === selected ? colors.brand : colors.headerEnd}
-              layer={index === selected ? 2 : 1}
-              onPress={() => drawing.select(index)}
-              onDragEnd={(position) => drawing.move(index, position)}
-            />
-          ))}
-        </MapCanvas>
-      </View>
+      <Text variant="secondary">{help()}</Text>
+      {hasBearings && (
+        <View style={styles.map}>
+          <MapCanvas
+            inPage
+            label="Boundary map"
+            fit={corners.length > 0 ? corners : neighbours.flatMap((lot) => cornersOf(lot.boundary))}
+            fitKey={framed}
+            onPress={drawing.add}
+          >
+            <LotOutlines lots={neighbours} />
+            {corners.length > 1 ? <Area geometry={value} color={colors.headerEnd} /> : null}
+            {corners.map((corner, index) => (
+              <Pin
+                key={index}
+                position={corner}
+                label={`Corner ${index + 1}`}
+                text={String(index + 1)}
+                color={index === selected ? colors.brand : colors.headerEnd}
+                layer={index === selected ? 2 : 1}
+                onPress={() => drawing.select(index)}
+                onDragEnd={(position) => drawing.move(index, position)}
+              />
+            ))}
+          </MapCanvas>
+        </View>
+      )}
       {lost ? <Banner tone="alert" message={NO_POSITION} /> : null}
       <Toolbar>
         {drawing.undo ? tool('Undo', 'arrow-undo', drawing.undo) : null}

@@ -1,5 +1,6 @@
 import { useAllLotsQuery } from '../../../store/office/lots';
 import { countOf } from '../../../utils/format';
+import { matchesWords } from '../../../utils/search';
 import DataList from '../../DataList';
 
 const zoneOf = (lot) => (lot.partner_zone_code ? `Zone ${lot.partner_zone_code}` : 'No partner zone');
@@ -11,15 +12,21 @@ const COLUMNS = [
   { title: 'Violation types', render: typesOf },
 ];
 
-export default function LotList({ header, onOpen }) {
+const EMPTY = { icon: 'shapes-outline', title: 'No lots yet', message: 'Add each place that your officers patrol.' };
+const NO_MATCH = { icon: 'search-outline', title: 'No lot matches', message: 'Try part of its name or zone.' };
+
+export default function LotList({ header, search, onOpen }) {
+  const lots = useAllLotsQuery();
+  const matches = matchesWords(search);
   return (
     <DataList
-      query={useAllLotsQuery()}
+      query={lots}
+      items={lots.data?.filter((lot) => matches(`${lot.name} ${lot.partner_zone_code ?? ''}`))}
       header={header}
       columns={COLUMNS}
       row={(lot) => ({ icon: 'shapes-outline', title: lot.name, subtitle: `${zoneOf(lot)} · ${typesOf(lot)}` })}
       onPress={onOpen}
-      empty={{ icon: 'shapes-outline', title: 'No lots yet', message: 'Add each place that your officers patrol.' }}
+      empty={search ? NO_MATCH : EMPTY}
     />
   );
 }

@@ -47,7 +47,7 @@ export const FIELD_GROUPS = {
       name: 'retention_days',
       label: 'Keep routes for (days)',
       as: CountField,
-      hint: 'Officers’ positions are deleted for good after that.',
+      hint: 'Officers’ positions are deleted for good after that. Left empty, they are kept.',
     },
   ],
 };

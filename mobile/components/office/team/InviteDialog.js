@@ -9,7 +9,7 @@ import LinkDialog from './LinkDialog';
 export default function InviteDialog({ onClose }) {
   const [saveUser] = useSaveUserMutation();
   const [invited, setInvited] = useState(null);
-  if (invited) return <LinkDialog title="Invitation ready" user={invited} link={invited.link} onClose={onClose} />;
+  if (invited) return <LinkDialog title="Invitation ready" user={invited} {...invited} onClose={onClose} />;
 
   return (
     <FormDialog

@@ -6,6 +6,7 @@ import Banner from '../../Banner';
 import Button from '../../Button';
 import ConfirmDialog from '../../ConfirmDialog';
 import DetailRow from '../../DetailRow';
+import Field from '../../form/Field';
 import FormDialog from '../FormDialog';
 import AccessFields from './AccessFields';
 import LinkDialog from './LinkDialog';
@@ -19,7 +20,7 @@ export default function MemberDialog({ user, onClose }) {
   const [link, setLink] = useState(null);
   const [deactivating, setDeactivating] = useState(false);
   const change = (changes) => saveUser({ id: user.id, ...changes }).unwrap();
-  const linking = useAction(async () => setLink((await makePasswordLink(user.id).unwrap()).link));
+  const linking = useAction(async () => setLink(await makePasswordLink(user.id).unwrap()));
 
   if (!user.active) {
     return (
@@ -39,7 +40,7 @@ export default function MemberDialog({ user, onClose }) {
       {linking.error ? <Banner tone="error" message={linking.error.message} /> : null}
       <Button title={linkName} variant="secondary" icon="key-outline" onPress={linking.run} />
       <Button title="Deactivate" variant="danger" onPress={() => setDeactivating(true)} />
-      {link ? <LinkDialog title={linkName} user={user} link={link} onClose={() => setLink(null)} /> : null}
+      {link ? <LinkDialog title={linkName} user={user} {...link} onClose={() => setLink(null)} /> : null}
       <ConfirmDialog
         danger
         visible={deactivating}
@@ -56,7 +57,7 @@ export default function MemberDialog({ user, onClose }) {
     <FormDialog
       title={user.full_name}
       schema={userChange}
-      defaults={{ role: user.role, lot_ids: user.lot_ids }}
+      defaults={{ full_name: user.full_name, role: user.role, lot_ids: user.lot_ids }}
       saveTitle="Save changes"
       onSave={change}
       onClose={onClose}
@@ -65,6 +66,7 @@ export default function MemberDialog({ user, onClose }) {
       {(form) => (
         <>
           <DetailRow icon="mail-outline" label="Email" value={user.email} />
+          <Field form={form} name="full_name" label="Full name" autoCapitalize="words" autoComplete="off" />
           <AccessFields form={form} />
         </>
       )}

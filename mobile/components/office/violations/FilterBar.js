@@ -20,11 +20,7 @@ export default function FilterBar({ filters, onChange }) {
   return (
     <>
       <Toolbar>
-        <SearchField
-          label="Search plate or number"
-          value={filters.q}
-          onSearch={(q) => onChange({ q: q || undefined })}
-        />
+        <SearchField label="Search plate or number" value={filters.q} onSearch={(q) => onChange({ q })} />
         <Toolbar>
           <ChoiceField
             multiple
@@ -44,7 +40,7 @@ export default function FilterBar({ filters, onChange }) {
           {isFiltered(filters) ? (
             <Button compact variant="text" title="Clear" onPress={() => onChange(NO_FILTERS)} />
           ) : null}
-        </Toolbar>{' '}
+        </Toolbar>
       </Toolbar>
       {isWide ? (
         <Toolbar style={styles.fields}>

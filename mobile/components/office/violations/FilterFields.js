@@ -5,6 +5,7 @@ import { STATUS_LOOKS } from '../../../utils/statusLooks';
 import DateTimeField from '../../form/DateTimeField';
 import SelectField from '../../form/SelectField';
 import { optionsOf } from '../options';
+import { isBackwards } from './filters';
 
 const STATUS_OPTIONS = STATUSES.map((value) => ({
   value,
@@ -31,7 +32,12 @@ export default function FilterFields({ filters, onChange, fieldStyle }) {
         {...bind('officer_id')}
       />
       <DateTimeField label="From" mode="date" {...bind('from')} />
-      <DateTimeField label="To" mode="date" {...bind('to')} />
+      <DateTimeField
+        label="To"
+        mode="date"
+        error={isBackwards(filters) ? 'It is before From.' : null}
+        {...bind('to')}
+      />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { clearFlagsRequest } from '@lotwarden/rules/schemas/violations.js';
 import { FLAG_LABELS } from '@lotwarden/rules/statuses.js';
 import { useState } from 'react';
-import { useActOnViolationMutation } from '../../../store/office/violations';
 import Banner from '../../Banner';
 import Button from '../../Button';
 import Section from '../../Section';
@@ -9,8 +8,8 @@ import { FLAG_MEANINGS } from './flags';
 import NoteDialog from './NoteDialog';
 
 export default function FlagReview({ violation: { id, flags } }) {
-  const [act] = useActOnViolationMutation();
-  const [clearing, setClearing] = useState(false);
+  // The flags that were on show when the dialog opened. One that is raised meanwhile has not been reviewed.
+  const [clearing, setClearing] = useState(null);
   if (flags.length === 0) return null;
 
   return (
@@ -18,7 +17,7 @@ export default function FlagReview({ violation: { id, flags } }) {
       {flags.map((flag) => (
         <Banner key={flag} tone="alert" icon="flag" title={FLAG_LABELS[flag]} message={FLAG_MEANINGS[flag]} />
       ))}
-      <Button compact variant="secondary" icon="checkmark" title="Mark reviewed" onPress={() => setClearing(true)} />
+      <Button compact variant="secondary" icon="checkmark" title="Mark reviewed" onPress={() => setClearing(flags)} />
       {clearing ? (
         <NoteDialog
           title="Mark reviewed"
@@ -27,8 +26,8 @@ export default function FlagReview({ violation: { id, flags } }) {
           label="Note"
           schema={clearFlagsRequest}
           saveTitle="Clear the flags"
-          onSave={(values) => act({ id, action: 'clear-flags', ...values }).unwrap()}
-          onClose={() => setClearing(false)}
+          request={{ id, action: 'clear-flags', flags: clearing }}
+          onClose={() => setClearing(null)}
         />
       ) : null}
     </Section>

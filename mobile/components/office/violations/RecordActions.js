@@ -40,7 +40,7 @@ export default function RecordActions({ violation: { id, number, status, amount_
           label="Reason"
           schema={voidRequest}
           saveTitle="Void this violation"
-          onSave={(values) => act({ id, action: 'void', ...values }).unwrap()}
+          request={{ id, action: 'void' }}
           onClose={close}
         />
       ) : null}

@@ -1,8 +1,18 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
 import { formatDateTime } from '@lotwarden/rules/time.js';
+import { View } from 'react-native';
 import { useTimeZone } from '../../../hooks/useTimeZone';
 import Card from '../../Card';
 import DetailRow from '../../DetailRow';
+import Text from '../../Text';
+
+const passage = (label, words) =>
+  words ? (
+    <View>
+      <Text variant="secondary">{label}</Text>
+      <Text selectable>{words}</Text>
+    </View>
+  ) : null;
 
 export default function RecordFacts({ violation }) {
   const zone = useTimeZone();
@@ -27,8 +37,8 @@ export default function RecordFacts({ violation }) {
         label="Added if late"
         value={late_fee_cents ? formatMoney(late_fee_cents) : null}
       />
-      <DetailRow icon="warning-outline" label="Override" value={violation.override_reason} />
-      <DetailRow icon="document-text-outline" label="Notes" value={violation.notes} />
+      {passage('Reason for the override', violation.override_reason)}
+      {passage('Officer’s notes', violation.notes)}
     </Card>
   );
 }

@@ -22,6 +22,7 @@ export default function RecordPlace({ violation: { lot_id, lat, lng } }) {
       <Card flush>
         <View style={styles.map}>
           <MapCanvas
+            inPage
             label="Where it was issued"
             fit={[position, ...(lot ? cornersOf(lot.boundary) : [])]}
             fitKey={lot?.id}

@@ -9,6 +9,8 @@ export const NO_FILTERS = Object.fromEntries(ALL_FILTERS.map((name) => [name, un
 
 export const isFiltered = (filters) => ALL_FILTERS.some((name) => filters[name]);
 
+export const isBackwards = ({ from, to }) => DAY.test(from) && DAY.test(to) && to < from;
+
 /** The API's query for the filters. `from` and `to` are whole days in the operator's zone. */
 export function queryOf({ q, flag, status, lot_id, officer_id, from, to }, zone) {
   // A date field passes through years such as 0020 while it is typed.
