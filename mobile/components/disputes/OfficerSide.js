@@ -26,9 +26,15 @@ export default function OfficerSide({ violation }) {
           <Text variant="secondary">No photo has arrived from the officer's phone.</Text>
         )}
         <DetailRow icon="car-outline" label="Plate" value={plate} />
+        <DetailRow
+          icon="color-palette-outline"
+          label="Vehicle"
+          value={[violation.color, violation.make].filter(Boolean).join(' ')}
+        />
         <DetailRow icon="location-outline" label="Lot" value={violation.lot_name} />
         <DetailRow icon="time-outline" label="Issued" value={issued} />
         <DetailRow icon="person-outline" label="Officer" value={violation.officer_name} />
+        <DetailRow icon="warning-outline" label="Override" value={violation.override_reason} />
         <DetailRow
           icon="card-outline"
           label="Paid so far"
