@@ -1,4 +1,5 @@
 import v8 from 'node:v8';
+import { explain } from './cli/explain.js';
 import { startServer } from './start.js';
 
 /** Runs the server as this process's job: prints where it is, and stops gracefully on a signal. */
@@ -9,9 +10,7 @@ export async function serve(env = process.env) {
   try {
     server = await startServer({ env });
   } catch (error) {
-    console.error(
-      `Lotwarden cannot start.\n${error.code === 'EADDRINUSE' ? 'Its port is in use: set PORT to another.' : error.message || error.code}`,
-    );
+    console.error(`Lotwarden cannot start.\n${explain(error)}`);
     process.exit(1);
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.stop().then(() => process.exit(0)));

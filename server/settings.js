@@ -2,12 +2,12 @@ import path from 'node:path';
 import * as z from 'zod';
 
 const text = z.string().optional();
-const address = (protocol) => z.url({ protocol }).optional();
-const webAddress = address(/^https?$/);
+const address = (protocol, example) => z.url({ protocol, error: `must be an address such as ${example}` }).optional();
+const webAddress = address(/^https?$/, 'https://parking.example.com');
 
 const schema = z
   .object({
-    PORT: z.coerce.number().int().min(0).max(65535).default(3001),
+    PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(3001),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: z.string().default('./data'),
     DATABASE_URL: z
@@ -16,7 +16,7 @@ const schema = z
       .optional(),
     SETUP_TOKEN: text,
     PUBLIC_URL: webAddress,
-    SMTP_URL: address(/^smtps?$/),
+    SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com:465'),
     MAIL_FROM: z.email().optional(),
     TRUST_PROXY: z.coerce.number('must be a count of proxies').int().min(0).max(20).default(0),
     PARTNER_URL: webAddress,

@@ -2,15 +2,11 @@
 import fs from 'node:fs';
 import { program } from 'commander';
 import dotenv from 'dotenv';
+import { explain } from './explain.js';
 
 dotenv.config({ quiet: true });
 
 const { version, description } = JSON.parse(fs.readFileSync(new URL('../../package.json', import.meta.url)));
-
-const ADVICE = {
-  EADDRINUSE: 'The port is in use. Set PORT to another.',
-  SQLITE_CANTOPEN: 'No database could be opened. Check DATA_DIR and DATABASE_URL.',
-};
 
 // Commands load on use, so that --help is instant.
 const command =
@@ -47,6 +43,6 @@ program
   .action(command('./maintenance.js', 'runResetPassword'));
 
 program.parseAsync().catch((error) => {
-  console.error(`lotwarden: ${ADVICE[error.code] ?? (error.message || error.code)}`);
+  console.error(`lotwarden: ${explain(error)}`);
   process.exit(1);
 });

@@ -1,7 +1,9 @@
 import fs from 'node:fs';
+import path from 'node:path';
 import { createFiles } from '../adapters/files/index.js';
 import { backup } from '../backup/backup.js';
 import { restore } from '../backup/restore.js';
+import { hasRows } from '../db/bulk.js';
 import { openDatabase } from '../db/index.js';
 import { migrate } from '../db/migrate.js';
 import { passwordLinkFor } from '../features/accounts/index.js';
@@ -22,6 +24,7 @@ const datedName = () => `lotwarden-${new Date().toISOString().slice(0, 19).repla
 
 export async function runBackup(file = datedName()) {
   if (fs.existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+  if (!fs.existsSync(path.dirname(file))) throw new Error(`There is no folder ${path.dirname(file)}. Make it first.`);
   const totals = await withStores((stores) => withProgress('Backing up…', (report) => backup(stores, file, report)), {
     readonly: true,
   });
@@ -35,7 +38,8 @@ export async function runRestore(file) {
 }
 
 export async function runResetPassword(email) {
-  const link = await withStores(({ db, settings }) => {
+  const link = await withStores(async ({ db, settings }) => {
+    if (!(await hasRows(db, 'users'))) throw new Error('There are no users here. Check DATA_DIR and DATABASE_URL.');
     const baseUrl = () => settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`;
     return passwordLinkFor({ db, now: Date.now, baseUrl }, email);
   });
