@@ -1,6 +1,7 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useFormat } from '../../hooks/useFormat';
+import { vehicleName } from '../../utils/vehicleName';
 import Button from '../Button';
 import Card from '../Card';
 import DetailRow from '../DetailRow';
@@ -11,7 +12,6 @@ import Text from '../Text';
 export default function OfficerSide({ violation }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const plate = violation.no_plate ? 'No plate' : `${violation.plate} · ${violation.state}`;
   const issued = `${format.date(violation.issued_at)}, ${format.time(violation.issued_at)}`;
   return (
     <Section title="The officer recorded">
@@ -25,7 +25,7 @@ export default function OfficerSide({ violation }) {
         ) : (
           <Text variant="secondary">No photo has arrived from the officer's phone.</Text>
         )}
-        <DetailRow icon="car-outline" label="Plate" value={plate} />
+        <DetailRow icon="car-outline" label="Plate" value={vehicleName(violation)} />
         <DetailRow
           icon="color-palette-outline"
           label="Vehicle"

@@ -7,6 +7,7 @@ import Segmented from '../../components/Segmented';
 import Text from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useDisputesInfiniteQuery } from '../../store/disputes';
+import { vehicleName } from '../../utils/vehicleName';
 
 const REFRESH_MS = 30_000;
 const STATUSES = [
@@ -20,7 +21,7 @@ const NONE_WAITING = {
   message: 'When a driver disputes a ticket on the portal, it shows here, oldest first.',
 };
 
-const plateOf = ({ violation }) => (violation.no_plate ? 'No plate' : `${violation.plate} · ${violation.state}`);
+const plateOf = ({ violation }) => vehicleName(violation);
 const reasonOf = (dispute) => (
   <Text variant="secondary" numberOfLines={2}>
     {dispute.reason}
