@@ -1,12 +1,11 @@
 // Whole tables in and out, for backup and restore.
-import { DEFAULT_MIGRATION_TABLE, PostgresAdapter, sql } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, sql } from 'kysely';
+import { isPostgres } from './engines.js';
 
 const BATCH_ROWS = 2000;
 const MAX_PARAMETERS = 30_000;
 // Messages between running servers, which only PostgreSQL has.
 const NOT_DATA = ['socket_io_attachments'];
-
-const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
 async function tablesOf(db) {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });

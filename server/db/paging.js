@@ -1,17 +1,9 @@
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { id, instant, text } from '#rules/schemas/fields.js';
-import { invalid } from '../http/errors.js';
+import { readCursor, writeCursor } from './cursors.js';
 
 const POSITIONS = { instant: z.tuple([instant, id]), text: z.tuple([text(1000), id]) };
-
-function positionOf(cursor, kind) {
-  try {
-    return POSITIONS[kind].parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-  } catch {
-    throw invalid('cursor: Use the next_cursor of the page before.');
-  }
-}
 
 /** One page, found by position and not by offset, so that any page costs the same. */
 export async function pageOf(
@@ -28,11 +20,11 @@ export async function pageOf(
     page = page.where(
       sql`(${column}, ${idColumn})`,
       direction === 'desc' ? '<' : '>',
-      sql`(${sql.join(positionOf(cursor, kind))})`,
+      sql`(${sql.join(readCursor(cursor, POSITIONS[kind]))})`,
     );
   }
   const rows = await page.execute();
   const items = rows.slice(0, limit);
   const last = rows.length > limit && items.at(-1);
-  return { items, next_cursor: last ? Buffer.from(JSON.stringify([last[by], last.id])).toString('base64url') : null };
+  return { items, next_cursor: writeCursor(last && [last[by], last.id]) };
 }

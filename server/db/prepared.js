@@ -16,7 +16,9 @@ export function prepared(build) {
     const { engine } = scope.context;
     if (!compiledByEngine[engine]) {
       const compiled = build(new scope.constructor(scope.context, placeholders.operatorId), placeholders).compile();
-      if (!statementNames.has(compiled.sql)) statementNames.set(compiled.sql, `prepared_${statementNames.size}`);
+      // A kept plan for `select *` would fail once a newer server had added a column.
+      if (!compiled.sql.includes('*') && !statementNames.has(compiled.sql))
+        statementNames.set(compiled.sql, `prepared_${statementNames.size}`);
       compiledByEngine[engine] = compiled;
     }
     const compiled = compiledByEngine[engine];

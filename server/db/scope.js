@@ -1,4 +1,9 @@
 import { notFound } from '../http/errors.js';
+import { prepared } from './prepared.js';
+
+const finders = {};
+const finderOf = (table) =>
+  (finders[table] ??= prepared((scope, $) => scope.selectFrom(table).selectAll().where('id', '=', $.id)));
 
 /** The database as one operator sees it. This is the one place that adds `operator_id` to queries. */
 class Scope {
@@ -31,7 +36,7 @@ class Scope {
 
   /** One record. Another operator's is as missing as one that does not exist. */
   async find(table, id, what) {
-    const row = await this.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+    const [row] = await this.run(finderOf(table), { id });
     if (!row) throw notFound(what);
     return row;
   }

@@ -9,15 +9,25 @@ function encode(value) {
   return typeof value === 'object' && value !== null && !Buffer.isBuffer(value) ? JSON.stringify(value) : value;
 }
 
-/** A statement that takes and gives the same values as PostgreSQL does, going by each column's declared type. */
+/** Makes rows from lists of values, by each column's declared type. The driver's own objects cost twice as much. */
+function decoderOf(columns) {
+  const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
+  const decoders = columns.map(({ type }) => DECODERS[type]);
+  return (values) => {
+    const row = { ...blank };
+    for (let index = 0; index < values.length; index += 1) {
+      const value = values[index];
+      if (value !== null) row[columns[index].name] = decoders[index] ? decoders[index](value) : value;
+    }
+    return row;
+  };
+}
+
+/** A statement that takes and gives the same values as PostgreSQL does. */
 function prepare(connection, sql) {
   // Taking the write lock at once makes a transaction wait for another process, where it would otherwise fail midway.
   const statement = connection.prepare(sql === 'begin' && !connection.readonly ? 'begin immediate' : sql);
-  const columns = statement.reader ? statement.columns().filter((column) => DECODERS[column.type]) : [];
-  const decode = (row) => {
-    for (const { name, type } of columns) if (row[name] !== null) row[name] = DECODERS[type](row[name]);
-    return row;
-  };
+  const decode = statement.reader && decoderOf(statement.raw().columns());
   return {
     reader: statement.reader,
     all: (values) => statement.all(values.map(encode)).map(decode),
@@ -29,6 +39,8 @@ function prepare(connection, sql) {
   };
 }
 
+// The limit gives back the room that one large import takes in the log.
+const SETTINGS = ['journal_mode = WAL', 'synchronous = FULL', 'journal_size_limit = 67108864'];
 const STATISTICS_EVERY_MS = 30_000;
 
 /** Query plans go by table sizes, which SQLite measures again only when asked, and only if they changed tenfold. */
@@ -48,7 +60,10 @@ class AtomicMigrations extends SqliteAdapter {
 
 export function sqliteDialect(file, { readonly = false } = {}) {
   const connection = new Database(file, { readonly, timeout: 10_000 });
-  if (!readonly) for (const pragma of ['journal_mode = WAL', 'synchronous = FULL']) connection.pragma(pragma);
+  if (!readonly) {
+    for (const pragma of SETTINGS) connection.pragma(pragma);
+    refreshStatistics(connection);
+  }
   const upkeep = readonly ? undefined : setInterval(refreshStatistics, STATISTICS_EVERY_MS, connection).unref();
   const close = () => {
     clearInterval(upkeep);
@@ -60,9 +75,12 @@ export function sqliteDialect(file, { readonly = false } = {}) {
     sizeCalculation: (_statement, sql) => sql.length,
     memoMethod: (sql) => prepare(connection, sql),
   });
-  const dialect = new SqliteDialect({
-    database: { prepare: (sql) => statements.memo(sql), close },
-  });
+  function statementOf(sql) {
+    // A statement knows the columns that its tables had when it was prepared.
+    if (/^(alter|drop) /.test(sql)) statements.clear();
+    return statements.memo(sql);
+  }
+  const dialect = new SqliteDialect({ database: { prepare: statementOf, close } });
   dialect.createAdapter = () => new AtomicMigrations();
   return dialect;
 }

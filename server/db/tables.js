@@ -1,4 +1,5 @@
-import { PostgresAdapter, sql } from 'kysely';
+import { sql } from 'kysely';
+import { isPostgres } from './engines.js';
 
 // SQLite's driver reads values back by the declared types `boolean` and `json_text`.
 const TYPES = {
@@ -13,7 +14,7 @@ const TYPES = {
 
 /** `columns` gives each column's type, with a `?` where it may be null. */
 export function createTable(db, name, columns, { key = ['operator_id', 'id'] } = {}) {
-  const engine = db.getExecutor().adapter instanceof PostgresAdapter ? 1 : 0;
+  const engine = isPostgres(db) ? 1 : 0;
   let table = db.schema.createTable(name);
   for (const [column, type] of Object.entries(columns)) {
     const declared = sql.raw(TYPES[type.replace('?', '')][engine]);

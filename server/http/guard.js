@@ -1,8 +1,10 @@
 import jwt from 'jsonwebtoken';
 import { LRUCache } from 'lru-cache';
 import { hasRole } from '#rules/roles.js';
+import { isAmong } from '../db/engines.js';
 import { prepared } from '../db/prepared.js';
 import { scopeFor } from '../db/scope.js';
+import { together } from '../db/together.js';
 import { perContext } from '../perContext.js';
 import { forbidden, unauthorized } from './errors.js';
 
@@ -31,23 +33,33 @@ function claimsOf(context, token) {
   }
 }
 
-// A subquery, not a join: with statistics from when the team was small, SQLite would scan every user.
-const userOfSession = prepared((scope, $) =>
-  scope
-    .selectFrom('users')
-    .select(['id', 'operator_id', 'role', 'full_name', 'lot_ids', 'active'])
-    .where('id', '=', scope.selectFrom('sessions').select('user_id').where('sessions.id', '=', $.sid)),
+// A cross join fixes the order: with statistics from when the team was small, SQLite would start from every user.
+const usersOfSessions = prepared(({ db }, $) =>
+  db
+    .selectFrom('sessions')
+    .crossJoin('users')
+    .select(['users.id', 'users.operator_id', 'role', 'full_name', 'lot_ids', 'active', 'sessions.id as session_id'])
+    .whereRef('users.id', '=', 'sessions.user_id')
+    .where(isAmong(db, 'sessions.id', $.ids)),
+);
+
+const userReaderOf = perContext((context) =>
+  together(
+    async (ids) => {
+      const users = await scopeFor(context).run(usersOfSessions, { ids });
+      const bySession = new Map(users.map((user) => [user.session_id, user]));
+      return ids.map((id) => bySession.get(id));
+    },
+    { limit: 100, atOnce: Infinity },
+  ),
 );
 
 /** The user is read afresh on every call, so that a sign-out, a new role or a deactivation holds at once on every server. */
 export async function scopeOfToken(context, token) {
-  const claims = claimsOf(context, token);
-  const scope = scopeFor(context, claims.oid);
-  const [user] = await scope.run(userOfSession, claims);
+  const { sid, oid } = claimsOf(context, token);
+  const user = await userReaderOf(context)(sid);
   if (!user?.active) throw unauthorized();
-  user.session_id = claims.sid;
-  scope.user = user;
-  return scope;
+  return scopeFor(context, oid, user);
 }
 
 export async function signedIn(context, req, role) {

@@ -1,8 +1,7 @@
 import { isOutage } from '../db/index.js';
 import { ApiError, invalid, tooLarge, unavailable, unexpected } from './errors.js';
 
-export function sendJson(res, status, value) {
-  const text = JSON.stringify(value);
+export function sendJsonText(res, status, text) {
   res.writeHead(status, {
     'content-type': 'application/json; charset=utf-8',
     'content-length': Buffer.byteLength(text),
@@ -11,6 +10,8 @@ export function sendJson(res, status, value) {
   });
   res.end(text);
 }
+
+export const sendJson = (res, status, value) => sendJsonText(res, status, JSON.stringify(value));
 
 function toApiError(error) {
   if (error instanceof ApiError) return error;

@@ -84,6 +84,18 @@ test('a partner that is slow, lost or talking nonsense is unavailable, and store
   }
 });
 
+test('an answer from the pushed records is cached too', async () => {
+  await op.manager.post('/partner/records', {
+    records: [{ kind: 'mobile_payment', ref: 'c1', plate: 'CACHED1', ...term }],
+  });
+  const { status, source, checked_at } = await check('CACHED1');
+  const kept = server.context.db.selectFrom('partner_checks').select(['status', 'source', 'checked_at']);
+  await eventually(async () =>
+    assert.deepEqual(await kept.where('plate', '=', 'CACHED1').execute(), [{ status, source, checked_at }]),
+  );
+  assert.deepEqual([status, source], ['active', 'local']);
+});
+
 test('a remote answer is kept as evidence, never reused, and flags an earlier ticket', async () => {
   const ticket = await cite('REMOTE1');
   answers.set('REMOTE1', json({ records: [term], source: 'Example Pay' }));

@@ -57,6 +57,45 @@ test('a cleared flag stays cleared when the partner sends its record again', asy
   assert.deepEqual([flags, history.map((change) => change.action)], [[], ['issued', 'flagged', 'flags_cleared']]);
 });
 
+test('clearing the flags that a manager saw leaves one that came meanwhile', async () => {
+  const { id, plate, flags: seen } = await op.cite({ offline: true, printed_fine_cents: 4000 });
+  await op.admin.post('/partner/records', { records: [{ kind: 'permit', ref: id, plate, valid_from: ago(HOUR) }] });
+  const { flags } = await op.manager.post(`/violations/${id}/clear-flags`, { note: 'Checked', flags: seen });
+  assert.deepEqual([seen, flags], [['fine_changed'], ['paid_at_issue']]);
+});
+
+test("a search finds a plate by its beginning and a ticket by its number's digits", async () => {
+  const own = await newOperator(server);
+  const [heart, plain, short] = [
+    await own.cite({ plate: '9Q&♥ЖЯ', temp_number: 'T-7K2M-9QXD', offline: true }),
+    await own.cite({ plate: '9Q&77' }),
+    await own.cite({ plate: '9Q' }),
+  ];
+  const [, year, serial] = plain.number.split('-');
+  for (const [q, expected] of [
+    ['9q&', [heart, plain]],
+    ['9Q & ♥', [heart]],
+    ['9Q', [short]],
+    ['9Q%', []],
+    ['t7k2m 9qxd', [heart]],
+    ...[plain.number, serial, Number(serial), `${year}-${serial}`].map((typed) => [typed, [plain]]),
+  ]) {
+    const { items } = await own.manager.get(`/violations?${new URLSearchParams({ q })}`);
+    assert.deepEqual(items.map(({ id }) => id).sort(), expected.map(({ id }) => id).sort(), `${q}`);
+  }
+  assert.deepEqual((await op.manager.get(`/violations?q=${plain.number}`)).items, []);
+});
+
+test('of six photos sent at once four are kept, and the rest leave no file', async () => {
+  const { id } = await op.cite();
+  const send = async () =>
+    (await op.officer.call('POST', `/violations/${id}/photos`, form({ photo: await image() }))).status;
+  assert.deepEqual((await Promise.all(Array.from({ length: 6 }, send))).sort(), [201, 201, 201, 201, 409, 409]);
+  let files = 0;
+  for await (const key of server.context.files.list()) files += key.includes(id);
+  assert.equal(files, 4);
+});
+
 test('a photo is served upright and without its EXIF data', async () => {
   const { id } = await op.cite();
   const photo = await sharp(await image())

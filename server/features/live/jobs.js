@@ -1,3 +1,4 @@
+import { scopeFor } from '../../db/scope.js';
 import { managersRoom } from '../../http/sockets.js';
 import { perContext } from '../../perContext.js';
 import { followMarkers } from './markers.js';
@@ -13,7 +14,7 @@ async function pushPositions(context) {
   const watched = watchedOperators(context.io);
   for (const operatorId of followers.keys()) if (!watched.has(operatorId)) followers.delete(operatorId);
   for (const operatorId of watched) {
-    if (!followers.has(operatorId)) followers.set(operatorId, followMarkers(context, operatorId));
+    if (!followers.has(operatorId)) followers.set(operatorId, followMarkers(scopeFor(context, operatorId)));
     const markers = await followers.get(operatorId)();
     if (markers.length > 0) context.io.local.to(managersRoom(operatorId)).emit('positions', markers);
   }

@@ -5,8 +5,8 @@ export const routes = [
   route(
     'GET /live',
     { who: 'manager', summary: 'List open shifts with their newest positions' },
-    async ({ scope, context }) => ({
-      items: await liveMarkers(context, scope.operatorId),
+    async ({ scope }) => ({
+      items: await liveMarkers(scope),
     }),
   ),
 ];

@@ -1,21 +1,12 @@
 import { amountDue } from '#rules/amounts.js';
 import { blockAt } from '#rules/blocks.js';
-import { DUPLICATE_WINDOW, isUnresolved } from '#rules/statuses.js';
+import { DUPLICATE_WINDOW } from '#rules/statuses.js';
 import { toInstant } from '#rules/time.js';
 import { notFound } from '../../http/errors.js';
-import { rowsOfLookup } from './query.js';
+import { recentCitations, rowsOfLookup } from './query.js';
 
 const toEntry = ({ label, ends_at }) => ({ reason: label, expires_at: ends_at });
 const toEvent = ({ label, starts_at, ends_at }) => ({ name: label, starts_at, ends_at });
-const toCitation = ({ number, client_uuid, type_id, lot_id, officer_id, label, issued_at }) => ({
-  number,
-  client_uuid,
-  type_id,
-  lot_id,
-  officer_id,
-  officer_name: label,
-  issued_at,
-});
 
 function countByState(violations) {
   const states = violations.map(({ state }) => state).sort();
@@ -27,23 +18,23 @@ export async function lookUp(scope, { plate, state, lot_id = null }) {
   const now = scope.now();
   const rows = await scope.run(rowsOfLookup, { plate, state, lot_id, at: toInstant(now) });
   const rowsOf = (part) => rows.filter((row) => row.part === part);
-  if (lot_id && rowsOf('lot').length === 0) throw notFound('lot');
+  const [{ label: lotName, starts_at: last_cited_at }] = rowsOf('facts');
+  if (lot_id && lotName === null) throw notFound('lot');
 
-  const violations = rowsOf('violation');
-  const own = violations
-    .filter((violation) => violation.state === state)
-    .sort((a, b) => Date.parse(b.issued_at) - Date.parse(a.issued_at));
-  const owed = own.filter(isUnresolved);
+  const owed = rowsOf('owed');
+  const own = owed.filter((violation) => violation.state === state);
+  const since = now - DUPLICATE_WINDOW;
+  const isRecent = last_cited_at && Date.parse(last_cited_at) >= since;
   return {
     plate,
     state,
     block: blockAt({ entries: rowsOf('entry').map(toEntry), events: rowsOf('event').map(toEvent) }, now),
     open_violations: {
-      count: owed.length,
-      total_due_cents: owed.reduce((sum, violation) => sum + amountDue(violation, now), 0),
+      count: own.length,
+      total_due_cents: own.reduce((sum, violation) => sum + amountDue(violation, now), 0),
     },
-    last_cited_at: own[0]?.issued_at ?? null,
-    other_states: countByState(violations.filter((violation) => violation.state !== state && isUnresolved(violation))),
-    recent_citations: own.filter(({ issued_at }) => now - Date.parse(issued_at) <= DUPLICATE_WINDOW).map(toCitation),
+    last_cited_at,
+    other_states: countByState(owed.filter((violation) => violation.state !== state)),
+    recent_citations: isRecent ? await scope.run(recentCitations, { plate, state, since: toInstant(since) }) : [],
   };
 }

@@ -1,33 +1,40 @@
 import { sql } from 'kysely';
+import { UNRESOLVED_STATUSES } from '#rules/statuses.js';
 import { prepared } from '../../db/prepared.js';
 
-const COLUMNS = [
-  ...['state', 'label', 'starts_at', 'ends_at', 'status', 'number', 'client_uuid', 'type_id', 'lot_id'],
-  ...['officer_id', 'issued_at', 'late_fee_at', 'fine_cents', 'late_fee_cents', 'paid_cents'],
-];
+const DEBT = ['state', 'status', 'late_fee_at', 'fine_cents', 'late_fee_cents', 'paid_cents'];
+const COLUMNS = [...DEBT, 'label', 'starts_at', 'ends_at'];
 
-/** Every part of the union has every column: the one that `sources` names for it, or null. */
-const partOf = (part, sources) => [
-  sql.lit(part).as('part'),
-  ...COLUMNS.map((name) => (sources[name] ? sql.ref(sources[name]) : sql.lit(null)).as(name)),
-];
+/** Every part of the union has every column: the one that `sources` gives for it, or null. */
+function partOf(part, sources) {
+  const columnOf = (source = sql.lit(null)) => (typeof source === 'string' ? sql.ref(source) : source);
+  return [sql.lit(part).as('part'), ...COLUMNS.map((name) => columnOf(sources[name]).as(name))];
+}
 
-const VIOLATION = {
-  ...Object.fromEntries(COLUMNS.map((name) => [name, `violations.${name}`])),
-  label: 'users.full_name',
-  // PostgreSQL takes each column's type from this first part, so none is left null.
-  starts_at: 'violations.issued_at',
-  ends_at: 'violations.issued_at',
+// PostgreSQL takes each column's type from the first part, so this one leaves none null.
+const OWED = {
+  ...Object.fromEntries(DEBT.map((name) => [name, name])),
+  ...{ label: 'number', starts_at: 'issued_at', ends_at: 'issued_at' },
 };
 
-/** All that a lookup needs in one round trip, each part by an index. A row's `part` says what it is. */
+const citationsOf = (scope, $) =>
+  scope
+    .selectFrom('violations')
+    .where('plate', '=', $.plate)
+    .where('state', '=', $.state)
+    .where('status', '<>', sql.lit('void'))
+    .orderBy('issued_at', 'desc');
+
+/**
+ * All that most lookups need in one round trip, each part by an index, and none of a plate's settled past. A row's
+ * `part` says what it is. There is always one `facts` row, with the lot's name and the newest citation's time.
+ */
 export const rowsOfLookup = prepared((scope, $) =>
   scope
     .selectFrom('violations')
-    .innerJoin('users', 'users.id', 'violations.officer_id')
-    .select(partOf('violation', VIOLATION))
-    .where('violations.plate', '=', $.plate)
-    .where('violations.status', '<>', 'void')
+    .select(partOf('owed', OWED))
+    .where('plate', '=', $.plate)
+    .where('status', 'in', UNRESOLVED_STATUSES.map(sql.lit))
     .unionAll(
       scope
         .selectFrom('block_entries')
@@ -44,5 +51,19 @@ export const rowsOfLookup = prepared((scope, $) =>
         .where('ends_at', '>', $.at)
         .where('deleted_at', 'is', null),
     )
-    .unionAll(scope.selectFrom('lots').select(partOf('lot', {})).where('id', '=', $.lot_id)),
+    .unionAll(
+      scope.db.selectNoFrom(
+        partOf('facts', {
+          label: scope.selectFrom('lots').select('name').where('id', '=', $.lot_id),
+          starts_at: citationsOf(scope, $).select('issued_at').limit(sql.lit(1)),
+        }),
+      ),
+    ),
+);
+
+export const recentCitations = prepared((scope, $) =>
+  citationsOf(scope, $)
+    .select(['number', 'client_uuid', 'type_id', 'lot_id', 'officer_id', 'issued_at'])
+    .select(scope.selectFrom('users').select('full_name').whereRef('users.id', '=', 'officer_id').as('officer_name'))
+    .where('issued_at', '>=', $.since),
 );

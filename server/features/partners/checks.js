@@ -1,5 +1,6 @@
 import { RIGHT_KINDS, judgeRights } from '#rules/rights.js';
 import { toInstant } from '#rules/time.js';
+import { cacheCheck } from './cache.js';
 import { localRights, placeOf } from './local.js';
 import { flagEarlierTickets } from './records.js';
 import { askRemote } from './remote.js';
@@ -23,14 +24,6 @@ function conclude(scope, question, local, answer) {
   return { kind: question.kind, ...judged, ...outcome, checked_at: toInstant(scope.now()) };
 }
 
-function keepAsEvidence(scope, vehicle, { kind, status, valid_until, source, checked_at }) {
-  const answer = { status, valid_until, source, checked_at };
-  return scope
-    .insertInto('partner_checks', { ...vehicle, kind, ...answer })
-    .onConflict((conflict) => conflict.columns(['operator_id', 'plate', 'state', 'kind']).doUpdateSet(answer))
-    .execute();
-}
-
 /** What the partners of one kind say of a vehicle now. */
 export async function checkVehicle(scope, { plate, state, kind, lot }) {
   const question = { kind, vehicle: { plate, state }, place: placeOf(lot), time: scope.now() };
@@ -38,10 +31,8 @@ export async function checkVehicle(scope, { plate, state, kind, lot }) {
   const answer = await remote;
   // The driver may have paid while the partner was being asked.
   const check = conclude(scope, { ...question, time: scope.now() }, local, answer);
-  if (answer && answer !== NOT_ASKED) {
-    scope.context.background(keepAsEvidence(scope, question.vehicle, check));
-    scope.context.background(flagEarlierTickets(scope, question.vehicle, answer.rights));
-  }
+  if (answer) cacheCheck(scope, question.vehicle, check);
+  if (answer?.rights.length > 0) scope.context.background(flagEarlierTickets(scope, question.vehicle, answer.rights));
   return check;
 }
 

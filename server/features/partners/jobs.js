@@ -1,11 +1,10 @@
-import { DAY, HOUR, toInstant } from '#rules/time.js';
+import { MINUTE, SECOND } from '#rules/time.js';
+import { forgetOldChecks, writeCachedChecks } from './cache.js';
 
-const CHECKS_KEPT_FOR = 30 * DAY;
+export const jobs = [
+  { name: 'partner-checks', everyMs: SECOND, run: writeCachedChecks },
+  // Often, so that each round has few rows to delete.
+  { name: 'old-partner-checks', everyMs: MINUTE, run: forgetOldChecks },
+];
 
-const forgetOldChecks = ({ db, now }) =>
-  db
-    .deleteFrom('partner_checks')
-    .where('checked_at', '<', toInstant(now() - CHECKS_KEPT_FOR))
-    .execute();
-
-export const jobs = [{ name: 'partner-checks', everyMs: HOUR, run: forgetOldChecks }];
+export const start = (context) => () => context.background(writeCachedChecks(context));

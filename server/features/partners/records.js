@@ -50,7 +50,6 @@ export async function storeRecords(outer, records) {
 
 /** A remote partner's answer to a lookup may cover an earlier ticket. Most vehicles have none, and take no lock. */
 export async function flagEarlierTickets(outer, { plate, state }, rights) {
-  if (rights.length === 0) return;
   const ticket = await outer
     .selectFrom('violations')
     .select('id')

@@ -1,23 +1,22 @@
-import Papa from 'papaparse';
 import { figuresOf, knownFigure } from '#rules/tracking/figures.js';
 import { HOURLY_TALLIES } from '#rules/tracking/hours.js';
-import { presentShift } from '../shifts/shift.js';
+import { csvLines, csvStart } from '../../http/csv.js';
+import { presentShift } from '../shifts/index.js';
 import { productivityReport, shiftsOfReport } from './productivity.js';
 
 const FIGURES = `duration_s distance_m moving_s stationary_s no_signal_s active_s in_lot_s lot_coverage signal_coverage
   lookups lookups_per_hour violations violations_per_hour voided void_rate dismissed dismissal_rate mocked_pings`.split(
   /\s+/,
 );
-const BYTE_ORDER_MARK = '\uFEFF';
 
 const sectionOf = (name) =>
   async function* (...request) {
     yield* (await productivityReport(...request))[name];
   };
 
-async function* eachShift(context, operator, filter) {
-  for await (const shift of shiftsOfReport(context, operator.id, filter)) {
-    yield { ...presentShift(shift, context.now()), ...figuresOf(shift.tallies) };
+async function* eachShift(scope, filter) {
+  for await (const shift of shiftsOfReport(scope, filter)) {
+    yield { ...presentShift(shift, scope.now()), ...figuresOf(shift.tallies) };
   }
 }
 
@@ -31,14 +30,11 @@ const TABLES = {
 
 export const GROUPINGS = Object.keys(TABLES);
 
-// A name that begins like a formula stays text in a spreadsheet.
-const lineOf = (cells) => `${Papa.unparse([cells], { escapeFormulae: /^[=+\-@\t\r]/ })}\r\n`;
-
 /** The report as lines of CSV, a row for each officer, lot, day, hour or shift. An unknown figure is an empty cell. */
-export async function* reportLines(context, operator, filter, by) {
+export async function* reportLines(scope, filter, timezone, by) {
   const { rows, labels, figures } = TABLES[by];
-  yield BYTE_ORDER_MARK + lineOf([...labels, ...figures]);
-  for await (const row of rows(context, operator, filter)) {
-    yield lineOf([...labels.map((name) => row[name]), ...figures.map((name) => knownFigure(row, name))]);
+  yield csvStart([...labels, ...figures]);
+  for await (const row of rows(scope, filter, timezone)) {
+    yield csvLines([[...labels.map((name) => row[name]), ...figures.map((name) => knownFigure(row, name))]]);
   }
 }

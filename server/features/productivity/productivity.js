@@ -1,7 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { shiftsWithFigures, staleOnly } from '../shifts/figureQueries.js';
-import { matching } from '../shifts/queries.js';
-import { REFRESH_BUDGET_MS, refreshFigures } from '../shifts/storedFigures.js';
+import { REFRESH_BUDGET_MS, matching, refreshFigures, shiftsWithFigures, staleOnly } from '../shifts/index.js';
 import { startReport } from './report.js';
 
 const SHIFTS_A_READ = 100;
@@ -11,10 +9,10 @@ const MOST_REFRESHED = 500;
  * Brings the figures that a report needs up to date, finished shifts first. A city's worth of open shifts would take
  * too long, so those that it does not reach are read as the background work last left them.
  */
-async function refreshWhatFits(context, operatorId, filter) {
-  const stale = await staleOnly(matching(shiftsWithFigures(context.db, operatorId), filter))
+async function refreshWhatFits(scope, filter) {
+  const stale = await staleOnly(matching(shiftsWithFigures(scope), filter))
     .clearSelect()
-    .select(['shifts.operator_id', 'shifts.id'])
+    .select('shifts.id')
     .orderBy((shift) => shift('ended_at', 'is', null))
     .orderBy((shift) => shift.fn.coalesce('computed_at', 'started_at'))
     .limit(MOST_REFRESHED)
@@ -22,15 +20,15 @@ async function refreshWhatFits(context, operatorId, filter) {
   const deadline = performance.now() + REFRESH_BUDGET_MS;
   for (const shift of stale) {
     if (performance.now() > deadline) return;
-    await refreshFigures(context, shift);
+    await refreshFigures(scope, shift.id);
   }
 }
 
 /** The shifts that match, oldest first, with their stored figures. Other requests are served between pages. */
-export async function* shiftsOfReport(context, operatorId, filter) {
-  await refreshWhatFits(context, operatorId, filter);
+export async function* shiftsOfReport(scope, filter) {
+  await refreshWhatFits(scope, filter);
   for (let last; ; await nextTurn()) {
-    const page = await matching(shiftsWithFigures(context.db, operatorId), {
+    const page = await matching(shiftsWithFigures(scope), {
       ...filter,
       from: last ? null : filter.from,
     })
@@ -45,7 +43,7 @@ export async function* shiftsOfReport(context, operatorId, filter) {
       .limit(SHIFTS_A_READ)
       .execute();
     for (const shift of page) {
-      const { tallies, hours } = shift.tallies ? shift : await refreshFigures(context, shift);
+      const { tallies, hours } = shift.tallies ? shift : await refreshFigures(scope, shift.id);
       yield { ...shift, tallies, hours };
     }
     if (page.length < SHIFTS_A_READ) return;
@@ -54,8 +52,8 @@ export async function* shiftsOfReport(context, operatorId, filter) {
 }
 
 /** `filter` is `{from, to, officer_id, lot_id}`, with instants in UTC. */
-export async function productivityReport(context, operator, filter) {
-  const report = startReport(operator.timezone);
-  for await (const shift of shiftsOfReport(context, operator.id, filter)) report.add(shift);
-  return { from: filter.from, to: filter.to, timezone: operator.timezone, ...report.finish() };
+export async function productivityReport(scope, filter, timezone) {
+  const report = startReport(timezone);
+  for await (const shift of shiftsOfReport(scope, filter)) report.add(shift);
+  return { from: filter.from, to: filter.to, timezone, ...report.finish() };
 }

@@ -6,7 +6,7 @@ const QUARTER_HOUR_MS = 15 * 60_000;
 const { compare } = new Intl.Collator('en', { numeric: true });
 
 /** Reads a zone's wall clock as a UTC date. Asking for an offset is slow, and none changes within a quarter hour. */
-export function wallClockOf(timezone) {
+function wallClockOf(timezone) {
   const offsets = new Map();
   return (time) => {
     const quarter = Math.floor(time / QUARTER_HOUR_MS);

@@ -3,13 +3,13 @@ import { oneOf } from '#rules/schemas/fields.js';
 import { shiftFilter } from '#rules/schemas/shifts.js';
 import { route } from '../../http/route.js';
 import { getOperator } from '../operators/index.js';
-import { allowedFilter } from '../shifts/access.js';
+import { allowedFilter } from '../shifts/index.js';
 import { GROUPINGS, reportLines } from './csv.js';
 import { productivityReport } from './productivity.js';
 
 async function subjectOf(scope, query) {
-  const operator = await getOperator(scope);
-  return [scope.context, operator, await allowedFilter(scope, query, operator.timezone)];
+  const { timezone } = await getOperator(scope);
+  return [scope, await allowedFilter(scope, query, timezone), timezone];
 }
 
 export const routes = [

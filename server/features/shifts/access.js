@@ -7,8 +7,9 @@ const seesEveryone = (user) => hasRole(user, 'manager');
 const isBareDate = (text) => !text.includes('T');
 
 /** A shift that the user may see: their own, or any for a manager. */
-export async function visibleShift({ db, operatorId, user }, id) {
-  const shift = await namedShifts(db, operatorId).selectAll('shifts').where('shifts.id', '=', id).executeTakeFirst();
+export async function visibleShift(scope, id) {
+  const { user } = scope;
+  const shift = await namedShifts(scope).selectAll('shifts').where('shifts.id', '=', id).executeTakeFirst();
   if (!shift || !(seesEveryone(user) || shift.officer_id === user.id)) throw notFound('shift');
   return shift;
 }

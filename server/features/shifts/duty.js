@@ -19,21 +19,20 @@ async function checkLot(scope, { lot_id, offline }) {
 
 /** Gives `{shift, isNew}`. Repeating an id gives the shift that it started. */
 export async function startShift(scope, request) {
-  const { db, operatorId, user } = scope;
+  const { user } = scope;
   const draft = {
     id: request.id ?? randomUUID(),
-    operator_id: operatorId,
     officer_id: user.id,
     lot_id: request.lot_id,
     tracking: request.tracking,
     started_at: toInstant(noLaterThan(scope.now(), request.started_at)),
   };
-  if (!(await findShiftAnywhere(db, draft.id))) {
+  if (!(await findShiftAnywhere(scope, draft.id))) {
     await checkLot(scope, request);
-    const shift = await db.transaction().execute((trx) => placeShift(trx, draft, scope.now()));
+    const shift = await scope.transaction((scope) => placeShift(scope, draft));
     if (shift) return { shift, isNew: true };
   }
-  const known = await findShiftAnywhere(db, draft.id);
+  const known = await findShiftAnywhere(scope, draft.id);
   if (known?.officer_id !== user.id) throw notFound('shift');
   return { shift: known, isNew: false };
 }
@@ -41,5 +40,5 @@ export async function startShift(scope, request) {
 export async function endShift(scope, id, endedAt) {
   const shift = await visibleShift(scope, id);
   const reason = shift.officer_id === scope.user.id ? 'officer' : 'manager';
-  return scope.db.transaction().execute((trx) => closeShift(trx, shift, noLaterThan(scope.now(), endedAt), reason));
+  return scope.transaction((scope) => closeShift(scope, id, noLaterThan(scope.now(), endedAt), reason));
 }

@@ -8,22 +8,21 @@ export const joinFigures = (shifts) =>
       .onRef('shift_figures.shift_id', '=', 'shifts.id'),
   );
 
-export const shiftsWithFigures = (db, operatorId) =>
-  joinFigures(namedShifts(db, operatorId)).selectAll('shifts').select(['tallies', 'computed_at']);
+export const shiftsWithFigures = (scope) =>
+  joinFigures(namedShifts(scope)).selectAll('shifts').select(['tallies', 'computed_at']);
 
-export const findForAnalysis = (db, operatorId, id) =>
-  shiftsWithFigures(db, operatorId)
+export const findForAnalysis = (scope, id) =>
+  shiftsWithFigures(scope)
     .innerJoin('operators', 'operators.id', 'shifts.operator_id')
     .select(['hours', 'operators.timezone', 'lots.boundary', 'final_boundary'])
     .where('shifts.id', '=', id)
     .executeTakeFirst();
 
-export const listViolations = (db, shift) =>
-  db
+export const listViolations = (scope, shiftId) =>
+  scope
     .selectFrom('violations')
     .select(['id', 'client_uuid', 'number', 'plate', 'state', 'no_plate', 'status', 'lat', 'lng', 'issued_at'])
-    .where('operator_id', '=', shift.operator_id)
-    .where('shift_id', '=', shift.id)
+    .where('shift_id', '=', shiftId)
     .orderBy('issued_at')
     .orderBy('id')
     .execute();
@@ -32,18 +31,16 @@ export const listViolations = (db, shift) =>
 export const staleOnly = (shifts) => shifts.where('shifts.is_stale', '=', sql.lit(1));
 
 /** Figures worked out from older records never replace newer ones, and an open shift stays stale as it runs on. */
-export async function saveFigures(trx, shift, figures) {
-  const { operator_id, id, revision } = shift;
-  if (shift.ended_at) {
-    await trx
+export async function saveFigures(scope, { id, revision, ended_at }, figures) {
+  if (ended_at) {
+    await scope
       .updateTable('shifts')
       .set({ is_stale: 0 })
-      .where((where) => where.and({ operator_id, id, revision }))
+      .where((where) => where.and({ id, revision }))
       .execute();
   }
-  await trx
-    .insertInto('shift_figures')
-    .values({ operator_id, shift_id: id, revision, ...figures })
+  await scope
+    .insertInto('shift_figures', { shift_id: id, revision, ...figures })
     .onConflict((conflict) =>
       conflict
         .columns(['operator_id', 'shift_id'])

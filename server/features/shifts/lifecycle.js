@@ -20,26 +20,27 @@ function replacesEnd(shift, ending) {
 }
 
 /** Ends a shift at `time` and removes what was recorded later. Safe to repeat. */
-export async function closeShift(trx, { operator_id, id }, time, reason) {
-  const shift = await queries.touchShift(trx, operator_id, id);
+export async function closeShift(scope, id, time, reason) {
+  const shift = await queries.touchShift(scope, id);
   const ending = endingAt(shift, time, reason);
   if (!replacesEnd(shift, ending)) return shift;
-  await deleteRecords(trx, shift, ending.ended_at);
-  return queries.touchShift(trx, operator_id, id, ending);
+  await deleteRecords(scope, id, ending.ended_at);
+  return queries.changeShift(scope, id, ending);
 }
 
 /**
  * Stores a shift among the officer's others, whatever order they arrive in: it ends the one before, and the one
  * after ends it. Gives nothing if another request stored this shift meanwhile.
  */
-export async function placeShift(trx, shift, now) {
-  const { operator_id, officer_id, started_at } = shift;
-  await queries.lockOfficer(trx, operator_id, officer_id);
-  if (await queries.findShiftAnywhere(trx, shift.id)) return undefined;
-  const before = await queries.findShiftBefore(trx, operator_id, officer_id, started_at);
-  const after = await queries.findShiftAfter(trx, operator_id, officer_id, started_at);
-  if (before) await closeShift(trx, before, Date.parse(started_at), 'next_shift');
+export async function placeShift(scope, shift) {
+  const { officer_id, started_at } = shift;
+  const now = scope.now();
+  await queries.lockOfficer(scope, officer_id);
+  if (await queries.findShiftAnywhere(scope, shift.id)) return undefined;
+  const before = await queries.findShiftBefore(scope, officer_id, started_at);
+  const after = await queries.findShiftAfter(scope, officer_id, started_at);
+  if (before) await closeShift(scope, before.id, Date.parse(started_at), 'next_shift');
   const isOver = after || shiftEnd(shift, now) === shiftLimit(shift);
   const ending = isOver && endingAt(shift, after ? Date.parse(after.started_at) : now, 'next_shift');
-  return queries.insertShift(trx, { ...shift, ...ending });
+  return queries.insertShift(scope, { ...shift, ...ending });
 }

@@ -8,9 +8,9 @@ import { presentShift } from './shift.js';
 import { REFRESH_BUDGET_MS, refreshFigures } from './storedFigures.js';
 
 /** A page of shifts with their figures, newest first. */
-export async function listShifts({ context, db, operatorId }, filter, { open, limit, cursor }) {
-  const oldestOpen = toInstant(context.now() - MAX_SHIFT_MS);
-  const shifts = matching(shiftsWithFigures(db, operatorId), filter).$if(Boolean(open), (all) =>
+export async function listShifts(scope, filter, { open, limit, cursor }) {
+  const oldestOpen = toInstant(scope.now() - MAX_SHIFT_MS);
+  const shifts = matching(shiftsWithFigures(scope), filter).$if(Boolean(open), (all) =>
     all.where(({ and, eb, not }) => {
       const isOpen = and([eb('shifts.ended_at', 'is', null), eb('shifts.started_at', '>', oldestOpen)]);
       return open === 'true' ? isOpen : not(isOpen);
@@ -22,8 +22,8 @@ export async function listShifts({ context, db, operatorId }, filter, { open, li
   const items = [];
   for (const shift of page.items) {
     const isDue = !shift.tallies || (shift.is_stale && performance.now() < deadline);
-    const { tallies } = isDue ? await refreshFigures(context, shift) : shift;
-    items.push({ ...presentShift(shift, context.now()), figures: figuresOf(tallies) });
+    const { tallies } = isDue ? await refreshFigures(scope, shift.id) : shift;
+    items.push({ ...presentShift(shift, scope.now()), figures: figuresOf(tallies) });
   }
   return { ...page, items };
 }

@@ -1,7 +1,7 @@
 import { toInstant } from '#rules/time.js';
 import { belongsTo, inTimeOrder, isUsableFix } from '#rules/tracking/pings.js';
 import { isTrail } from '#rules/tracking/trail.js';
-import { commitTogether } from './commitTogether.js';
+import { together } from '../../db/together.js';
 import { improvePings, insertPings, touchShifts } from './recordQueries.js';
 import { presentShift } from './shift.js';
 
@@ -58,7 +58,7 @@ async function writeUploads(trx, uploads, now) {
  * or with null if the shift is not theirs.
  */
 export function createPingStore({ db, now }) {
-  const store = commitTogether((uploads) => db.transaction().execute((trx) => writeUploads(trx, uploads, now())), {
+  const store = together((uploads) => db.transaction().execute((trx) => writeUploads(trx, uploads, now())), {
     sizeOf: ({ pings }) => Math.max(1, pings.length),
     limit: PINGS_A_COMMIT,
   });

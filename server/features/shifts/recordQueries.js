@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
+import { prepared } from '../../db/prepared.js';
 import { CHANGED } from './queries.js';
 
 const PING_KEY = ['operator_id', 'shift_id', 'recorded_at'];
 const PING_VALUES = ['lat', 'lng', 'accuracy_m', 'mocked', 'trail'];
 
-const ofShift = (query, shift) => query.where('operator_id', '=', shift.operator_id).where('shift_id', '=', shift.id);
+// Uploads of pings share a commit whatever their operator, so these first three queries take no scope.
 
 /** Marks the shifts as changed and gives them. None can end until the transaction does. */
 export const touchShifts = (trx, ids, officerIds) =>
@@ -38,32 +39,37 @@ export const improvePings = (trx, rows) =>
     )
     .execute();
 
-export const listPings = (db, shift, after, limit) =>
-  ofShift(db.selectFrom('pings'), shift)
+export const pingsAfter = prepared((scope, $) =>
+  scope
+    .selectFrom('pings')
     .select([...PING_VALUES, 'recorded_at'])
-    .$if(Boolean(after), (some) => some.where('recorded_at', '>', after))
+    .where('shift_id', '=', $.shift_id)
+    .where('recorded_at', '>', $.after)
     .orderBy('recorded_at')
-    .limit(limit)
-    .execute();
+    .limit($.limit),
+);
 
-export const insertLookups = (trx, rows) =>
-  trx
-    .insertInto('lookups')
-    .values(rows)
+export const insertLookups = (scope, rows) =>
+  scope
+    .insertInto('lookups', rows)
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .execute();
 
-export const listLookups = (db, shift) =>
-  ofShift(db.selectFrom('lookups'), shift).select(['id', 'looked_up_at']).orderBy('looked_up_at').execute();
+export const listLookups = (scope, shiftId) =>
+  scope
+    .selectFrom('lookups')
+    .select(['id', 'looked_up_at'])
+    .where('shift_id', '=', shiftId)
+    .orderBy('looked_up_at')
+    .execute();
 
 /** Deletes a shift's pings and lookups: those after an instant, or all. */
-export async function deleteRecords(trx, shift, after) {
-  for (const [table, time] of [
-    ['pings', 'recorded_at'],
-    ['lookups', 'looked_up_at'],
-  ]) {
-    await ofShift(trx.deleteFrom(table), shift)
+export async function deleteRecords(scope, shiftId, after) {
+  for (const [table, time] of Object.entries({ pings: 'recorded_at', lookups: 'looked_up_at' })) {
+    await scope
+      .deleteFrom(table)
+      .where('shift_id', '=', shiftId)
       .$if(Boolean(after), (some) => some.where(time, '>', after))
       .execute();
   }

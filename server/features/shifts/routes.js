@@ -1,5 +1,6 @@
 import { lookupBatch, newShift, pingBatch, shiftChanges, shiftEnding, shiftListQuery } from '#rules/schemas/shifts.js';
 import { notFound } from '../../http/errors.js';
+import { sendJsonText } from '../../http/respond.js';
 import { created, route } from '../../http/route.js';
 import { perContext } from '../../perContext.js';
 import { getOperator } from '../operators/index.js';
@@ -8,7 +9,7 @@ import { endShift, startShift } from './duty.js';
 import { listShifts } from './list.js';
 import { logLookups } from './lookups.js';
 import { createPingStore } from './pings.js';
-import { touchShift } from './queries.js';
+import { changeShift } from './queries.js';
 import { presentShift } from './shift.js';
 import { routeJsonOf } from './storedFigures.js';
 
@@ -47,7 +48,7 @@ export const routes = [
     { who: 'officer', summary: 'Say whether the phone is tracking your shift', body: shiftChanges },
     async ({ scope, params, body }) => {
       const { id } = await ownShift(scope, params.id);
-      return presentShift(await touchShift(scope.db, scope.operatorId, id, body), scope.now());
+      return presentShift(await changeShift(scope, id, body), scope.now());
     },
   ),
 
@@ -61,7 +62,7 @@ export const routes = [
     'POST /shifts/:id/pings',
     { who: 'officer', summary: 'Add positions to your shift', body: pingBatch, hot: true },
     async ({ scope, context, params, body }) => {
-      const counts = await pingStoreOf(context)(scope.user.id, params.id.toLowerCase(), body.pings);
+      const counts = await pingStoreOf(context)(scope.user.id, params.id, body.pings);
       if (!counts) throw notFound('shift');
       return counts;
     },
@@ -70,14 +71,15 @@ export const routes = [
   route(
     'POST /shifts/:id/lookups',
     { who: 'officer', summary: 'Log plate lookups made on your shift', body: lookupBatch },
-    async ({ scope, context, params, body }) => logLookups(context, await ownShift(scope, params.id), body.lookups),
+    async ({ scope, params, body }) => logLookups(scope, (await ownShift(scope, params.id)).id, body.lookups),
   ),
 
   route(
     'GET /shifts/:id/route',
     { who: 'officer', summary: "Read a shift's route, violations, stops and figures" },
-    async ({ scope, context, params, res }) => {
-      res.type('json').send(await routeJsonOf(context, await visibleShift(scope, params.id)));
+    async ({ scope, params, res }) => {
+      const { id } = await visibleShift(scope, params.id);
+      sendJsonText(res, 200, await routeJsonOf(scope, id));
     },
   ),
 ];

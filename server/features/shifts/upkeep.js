@@ -1,20 +1,26 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { toInstant } from '#rules/time.js';
+import { DAY, MINUTE, toInstant } from '#rules/time.js';
 import { MAX_SHIFT_MS } from '#rules/tracking/shiftTime.js';
+import { scopeFor } from '../../db/scope.js';
 import { joinFigures, staleOnly } from './figureQueries.js';
 import { closeShift } from './lifecycle.js';
-import { listOpenSince } from './queries.js';
 import { deleteRecords } from './recordQueries.js';
 import { refreshFigures } from './storedFigures.js';
 
 const SHIFTS_A_ROUND = 50;
-const OPEN_FIGURES_LAST_MS = 5 * 60_000;
-const DAY_MS = 86_400_000;
+const OPEN_FIGURES_LAST_MS = 5 * MINUTE;
 
-async function endForgottenShifts({ db, now }) {
-  for (const shift of await listOpenSince(db, toInstant(now() - MAX_SHIFT_MS), SHIFTS_A_ROUND)) {
-    await db.transaction().execute((trx) => closeShift(trx, shift, now(), 'time_limit'));
+async function endForgottenShifts(context) {
+  const forgotten = await context.db
+    .selectFrom('shifts')
+    .select(['operator_id', 'id'])
+    .where('ended_at', 'is', null)
+    .where('started_at', '<=', toInstant(context.now() - MAX_SHIFT_MS))
+    .limit(SHIFTS_A_ROUND)
+    .execute();
+  for (const { operator_id, id } of forgotten) {
+    await scopeFor(context, operator_id).transaction((scope) => closeShift(scope, id, scope.now(), 'time_limit'));
     await nextTurn();
   }
 }
@@ -29,40 +35,40 @@ async function refreshStaleFigures(context) {
     .limit(SHIFTS_A_ROUND)
     .execute();
   for (const shift of due) {
-    await refreshFigures(context, shift).catch((err) =>
+    await refreshFigures(scopeFor(context, shift.operator_id), shift.id).catch((err) =>
       context.log.error({ err, shift: shift.id }, 'Figures were not refreshed'),
     );
   }
 }
 
 /** A shift is pruned only while its stored figures are up to date, since they can never be worked out again. */
-async function prune(trx, { operator_id, id }) {
-  const shift = await trx
+async function prune(scope, id) {
+  const shift = await scope
     .updateTable('shifts')
     .set({ is_pruned: 1 })
-    .where((where) => where.and({ operator_id, id, is_stale: 0 }))
-    .returningAll()
+    .where((where) => where.and({ id, is_stale: 0 }))
+    .returning('id')
     .executeTakeFirst();
-  if (shift) await deleteRecords(trx, shift);
+  if (shift) await deleteRecords(scope, id);
 }
 
-async function pruneOldRecords({ db, now }) {
-  const operators = await db
+async function pruneOldRecords(context) {
+  const operators = await context.db
     .selectFrom('operators')
     .select(['id', 'retention_days'])
     .where('retention_days', '>', 0)
     .execute();
   for (const { id, retention_days } of operators) {
-    const old = await db
+    const outer = scopeFor(context, id);
+    const old = await outer
       .selectFrom('shifts')
-      .select(['operator_id', 'id'])
-      .where('operator_id', '=', id)
+      .select('id')
       .where('is_pruned', '=', sql.lit(0))
-      .where('ended_at', '<', toInstant(now() - retention_days * DAY_MS))
+      .where('ended_at', '<', toInstant(context.now() - retention_days * DAY))
       .limit(SHIFTS_A_ROUND)
       .execute();
     for (const shift of old) {
-      await db.transaction().execute((trx) => prune(trx, shift));
+      await outer.transaction((scope) => prune(scope, shift.id));
       await nextTurn();
     }
   }

@@ -1,9 +1,11 @@
 // What the phone's plate index is filled from. Cursors are objects here; the routes make them text.
 import { DAY, toInstant } from '#rules/time.js';
+import { inTurns } from '../../inTurns.js';
 import { blocksOf, changedRows, latestRevision, newestOwedRows, owedViolationsOf } from './queries.js';
 
 // Long enough for a phone to recognise a ticket of its own whose reply it never got.
 const DETAILED_FOR = 3 * DAY;
+const PLATES_A_READ = 50;
 
 async function violationsOf(scope, plates) {
   const since = toInstant(scope.now() - DETAILED_FOR);
@@ -16,8 +18,9 @@ async function violationsOf(scope, plates) {
 /** Each plate among `rows`, with all that it has now. A vehicle without a plate shares its history with nothing. */
 async function wholePlates(scope, recordsOf, rows) {
   const byPlate = new Map(rows.filter(({ plate }) => plate).map(({ plate }) => [plate, []]));
-  const records = byPlate.size > 0 ? await recordsOf(scope, [...byPlate.keys()]) : [];
-  for (const { plate, ...record } of records) byPlate.get(plate).push(record);
+  for await (const plates of inTurns([...byPlate.keys()], PLATES_A_READ)) {
+    for (const { plate, ...record } of await recordsOf(scope, plates)) byPlate.get(plate).push(record);
+  }
   return [...byPlate].map(([plate, records]) => ({ plate, records }));
 }
 

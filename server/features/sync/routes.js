@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id, instant, optional } from '#rules/schemas/fields.js';
-import { invalid } from '../../http/errors.js';
+import { readCursor, writeCursor } from '../../db/cursors.js';
 import { route } from '../../http/route.js';
 import { unfinishedEvents } from '../blocks/index.js';
 import { listLots, listTypes } from '../lots/index.js';
@@ -15,16 +15,6 @@ const pageQuery = z.object({
 });
 const changePosition = z.object({ revision: z.int().min(0), id: id.optional() });
 const listPosition = z.object({ issued_at: instant, id });
-
-const writeCursor = (position) => position && Buffer.from(JSON.stringify(position)).toString('base64url');
-
-function readCursor(cursor, position) {
-  try {
-    return cursor ? position.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString())) : null;
-  } catch {
-    throw invalid('This cursor did not come from this list. Start again without one.');
-  }
-}
 
 const feedRoute = (path, summary, { feed, position, cursorField }) =>
   route(`GET ${path}`, { who: 'officer', summary, query: pageQuery }, async ({ scope, query }) => {

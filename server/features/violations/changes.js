@@ -2,7 +2,7 @@ import { canBecome } from '#rules/statuses.js';
 import { toInstant } from '#rules/time.js';
 import { nextRevision } from '../../db/revisions.js';
 import { refused } from '../../http/errors.js';
-import { touchFigures } from '../shifts/index.js';
+import { touchShift } from '../shifts/index.js';
 
 export const addHistory = (scope, { id, revision }, action, note) =>
   scope
@@ -35,7 +35,7 @@ export const changeViolation = (scope, id, decide) =>
     const flags = [...new Set([...violation.flags, ...raise])].filter((flag) => !drop.includes(flag));
     const changed = await scope.change('violations', id, { ...set, flags, needs_review: flags.length > 0, revision });
     await addHistory(scope, changed, action, note);
-    if (changesStatus) await touchFigures(scope, violation.shift_id);
+    if (changesStatus) await touchShift(scope, violation.shift_id);
     return changed;
   });
 
@@ -46,14 +46,10 @@ export const voidViolation = (scope, id, reason) =>
     return { set: { status: 'void' }, raise, drop: ['underpaid'], action: 'voided', note: reason };
   });
 
-export const clearFlags = (scope, id, note) =>
-  changeViolation(scope, id, ({ flags, cleared_flags }) =>
-    flags.length === 0
-      ? null
-      : {
-          set: { cleared_flags: [...new Set([...cleared_flags, ...flags])] },
-          drop: flags,
-          action: 'flags_cleared',
-          note,
-        },
-  );
+/** With `flags`, only those are cleared, so that one raised while the manager was reading still gets its review. */
+export const clearFlags = (scope, id, { note, flags: reviewed }) =>
+  changeViolation(scope, id, ({ flags, cleared_flags }) => {
+    const drop = flags.filter((flag) => reviewed?.includes(flag) ?? true);
+    if (drop.length === 0) return null;
+    return { set: { cleared_flags: [...new Set([...cleared_flags, ...drop])] }, drop, action: 'flags_cleared', note };
+  });

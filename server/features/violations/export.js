@@ -1,56 +1,39 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import Papa from 'papaparse';
-import { listViolations } from './records.js';
+import { sql } from 'kysely';
+import { csvLines, csvStart } from '../../http/csv.js';
+import { listViolations } from './list.js';
 
 // Small pages keep officers' lookups from waiting behind an export.
 const PAGE_SIZE = 100;
 
-const dollars = (cents) => (cents / 100).toFixed(2);
+const READ = sql.raw(`id, number, temp_number, issued_at, status, plate, state, type_label, fine_cents, late_fee_cents,
+  late_fee_at, paid_cents, due_at, make, color, flags, override_reason, notes`);
 
-const COLUMNS = [
-  'number',
-  'temp_number',
-  'issued_at',
-  'status',
-  'plate',
-  'state',
-  'lot',
-  'type',
-  'officer',
-  'fine',
-  'paid',
-  'amount_due',
-  'due_at',
-  'make',
-  'color',
-  'flags',
-  'override_reason',
-  'notes',
-];
+const field = (name) => (violation) => violation[name];
+const dollars = (name) => (violation) => (violation[name] / 100).toFixed(2);
+const fields = (...names) => Object.fromEntries(names.map((name) => [name, field(name)]));
 
-const rowOf = (violation) => ({
-  ...violation,
-  lot: violation.lot_name,
-  type: violation.type_label,
-  officer: violation.officer_name,
-  fine: dollars(violation.fine_cents),
-  paid: dollars(violation.paid_cents),
-  amount_due: dollars(violation.amount_due_cents),
-  flags: violation.flags.join(' '),
-});
+const COLUMNS = {
+  ...fields('number', 'temp_number', 'issued_at', 'status', 'plate', 'state'),
+  lot: field('lot_name'),
+  type: field('type_label'),
+  officer: field('officer_name'),
+  fine: dollars('fine_cents'),
+  paid: dollars('paid_cents'),
+  amount_due: dollars('amount_due_cents'),
+  ...fields('due_at', 'make', 'color'),
+  flags: ({ flags }) => flags.join(' '),
+  ...fields('override_reason', 'notes'),
+};
+const CELLS = Object.values(COLUMNS);
 
-/** The filtered list as CSV, a page at a time. A cell that a spreadsheet would run starts with an apostrophe. */
+/** The filtered list as CSV, a page at a time. */
 export async function* exportViolations(scope, filters) {
-  yield `\uFEFF${COLUMNS.join(',')}\r\n`;
+  yield csvStart(Object.keys(COLUMNS));
   let cursor;
   do {
-    const page = await listViolations(scope, { ...filters, limit: PAGE_SIZE, cursor });
-    const text = Papa.unparse(page.items.map(rowOf), {
-      header: false,
-      columns: COLUMNS,
-      escapeFormulae: /^\s*[=+\-@]/,
-    });
-    if (page.items.length > 0) yield `${text}\r\n`;
+    const page = await listViolations(scope, { ...filters, limit: PAGE_SIZE, cursor }, READ);
+    if (page.items.length > 0) yield csvLines(page.items.map((violation) => CELLS.map((cellOf) => cellOf(violation))));
     cursor = page.next_cursor;
     await nextTurn();
   } while (cursor);

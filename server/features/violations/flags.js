@@ -1,18 +1,22 @@
 import { covers } from '#rules/rights.js';
 import { DUPLICATE_WINDOW } from '#rules/statuses.js';
 import { toInstant } from '#rules/time.js';
+import { prepared } from '../../db/prepared.js';
 import { scopeFor } from '../../db/scope.js';
 import { changeViolation } from './changes.js';
 
-export async function hasTwin(scope, { plate, state, type_id, lot_id }, time) {
-  const twins = await scope
+const citedBetween = prepared((scope, $) =>
+  scope
     .selectFrom('violations')
     .select(['type_id', 'lot_id', 'status'])
-    .where((where) => where.and({ plate, state }))
-    .where((where) =>
-      where.between('issued_at', toInstant(time - DUPLICATE_WINDOW), toInstant(time + DUPLICATE_WINDOW)),
-    )
-    .execute();
+    .where('plate', '=', $.plate)
+    .where('state', '=', $.state)
+    .where((where) => where.between('issued_at', $.from, $.to)),
+);
+
+export async function hasTwin(scope, { plate, state, type_id, lot_id }, time) {
+  const [from, to] = [toInstant(time - DUPLICATE_WINDOW), toInstant(time + DUPLICATE_WINDOW)];
+  const twins = await scope.run(citedBetween, { plate, state, from, to });
   return twins.some((twin) => twin.type_id === type_id && twin.lot_id === lot_id && twin.status !== 'void');
 }
 

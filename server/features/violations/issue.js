@@ -5,28 +5,25 @@ import { describeBlock } from '#rules/blocks.js';
 import { lotOffersType, worksInLot } from '#rules/roles.js';
 import { FIND_CODE_LENGTH, codeFromBytes, formatNumber, normalizeNumber } from '#rules/ticketNumbers.js';
 import { CLOCK_TOLERANCE, dayOf, toInstant } from '#rules/time.js';
+import { prepared } from '../../db/prepared.js';
 import { nextRevision } from '../../db/revisions.js';
 import { forbidden, invalid, notFound, refused } from '../../http/errors.js';
 import { findBlock } from '../blocks/index.js';
 import { getOperator } from '../operators/index.js';
 import { checkAtIssue, isCoveredLocally } from '../partners/index.js';
-import { touchFigures } from '../shifts/index.js';
+import { touchShift } from '../shifts/index.js';
 import { addHistory } from './changes.js';
 import { flagPaidAtIssue, hasTwin } from './flags.js';
 
+const sentBefore = (table, column) =>
+  prepared((scope, $) => scope.selectFrom(table).select(column).where('client_uuid', '=', $.client_uuid));
+const [storedBefore, withdrawnBefore] = [sentBefore('violations', 'id'), sentBefore('withdrawn_tickets', 'reason')];
+
 /** What became of this ticket when it was sent before, whatever has changed since. */
-async function earlierOutcome(scope, { client_uuid }) {
-  const stored = await scope
-    .selectFrom('violations')
-    .select('id')
-    .where('client_uuid', '=', client_uuid)
-    .executeTakeFirst();
+async function earlierOutcome(scope, ticket) {
+  const [stored] = await scope.run(storedBefore, ticket);
   if (stored) return { id: stored.id, isNew: false };
-  const withdrawn = await scope
-    .selectFrom('withdrawn_tickets')
-    .select('reason')
-    .where('client_uuid', '=', client_uuid)
-    .executeTakeFirst();
+  const [withdrawn] = await scope.run(withdrawnBefore, ticket);
   return withdrawn && { blocked: withdrawn.reason };
 }
 
@@ -59,14 +56,17 @@ async function checkedTicket(scope, request) {
   };
 }
 
+const countTicket = prepared(({ db }, $) =>
+  db
+    .insertInto('ticket_counters')
+    .values({ year: $.year, value: 1 })
+    .onConflict((conflict) => conflict.column('year').doUpdateSet({ value: sql`ticket_counters.value + 1` }))
+    .returning('value'),
+);
+
 async function nextNumber(scope, time, timezone) {
   const year = Number(dayOf(time, timezone).slice(0, 4)) % 100;
-  const counter = await scope.db
-    .insertInto('ticket_counters')
-    .values({ year, value: 1 })
-    .onConflict((conflict) => conflict.column('year').doUpdateSet({ value: sql`ticket_counters.value + 1` }))
-    .returning('value')
-    .executeTakeFirst();
+  const [counter] = await scope.run(countTicket, { year });
   return formatNumber(year, counter.value);
 }
 
@@ -133,7 +133,7 @@ async function store(scope, ticket, evidence) {
   };
   await scope.insertInto('violations', violation).execute();
   await addHistory(scope, violation, 'issued', ticket.override_reason);
-  await touchFigures(scope, ticket.shift_id);
+  await touchShift(scope, ticket.shift_id);
   return { id: violation.id, isNew: true };
 }
 

@@ -1,81 +1,59 @@
 import { sql } from 'kysely';
 import { amountDue, lateFeeDue } from '#rules/amounts.js';
-import { normalizePlate } from '#rules/plates.js';
 import { hasRole } from '#rules/roles.js';
-import { normalizeNumber } from '#rules/ticketNumbers.js';
-import { pageOf } from '../../db/paging.js';
-import { forbidden, notFound } from '../../http/errors.js';
+import { prepared } from '../../db/prepared.js';
+import { notFound } from '../../http/errors.js';
 import { photosOf, presentPhoto } from './photos.js';
 
-const withNames = (scope) =>
-  scope
-    .selectFrom('violations')
-    .selectAll('violations')
-    .select(sql`(select name from lots where lots.id = violations.lot_id)`.as('lot_name'))
-    .select(sql`(select full_name from users where users.id = violations.officer_id)`.as('officer_name'));
+// As plain text, since a list of columns costs more to build than its query does to run.
+const SHOWN = sql.raw(`id, operator_id, number, temp_number, client_uuid, plate, state, no_plate, find_code, lot_id,
+  type_id, type_label, officer_id, shift_id, make, color, notes, lat, lng, override_reason, offline, issued_at,
+  received_at, due_at, late_fee_at, fine_cents, late_fee_cents, paid_cents, status, flags`);
 
-const present = ({ temp_key, cleared_flags, needs_review, revision, ...violation }, now) => ({
-  ...violation,
-  amount_due_cents: amountDue(violation, now),
-  late_fee_due_cents: lateFeeDue(violation, now),
-});
+const nameIn = (table, column, key) =>
+  sql.raw(`(select ${column} from ${table} where operator_id = violations.operator_id and id = violations.${key})`);
+const NAMES = [
+  nameIn('lots', 'name', 'lot_id').as('lot_name'),
+  nameIn('users', 'full_name', 'officer_id').as('officer_name'),
+];
 
-function numberIs(where, text) {
-  const number = normalizeNumber(text) ?? '';
-  return where(number.startsWith('T') ? 'temp_key' : 'number', '=', number);
+export const namedViolations = (scope, columns = SHOWN) => scope.selectFrom('violations').select([columns, ...NAMES]);
+
+/** Adds to the row itself: copying each would be a third of a list's cost. */
+export function addAmounts(violation, now) {
+  violation.amount_due_cents = amountDue(violation, now);
+  violation.late_fee_due_cents = lateFeeDue(violation, now);
+  return violation;
 }
 
-function filtered(query, { number, q, flag, from, to, ...filters }) {
-  const equalities = ['plate', 'state', 'status', 'lot_id', 'officer_id', 'shift_id'].filter((name) => filters[name]);
-  return query.where((where) =>
-    where.and(
-      [
-        ...equalities.map((name) => where(name, '=', filters[name])),
-        number && numberIs(where, number),
-        q &&
-          (normalizeNumber(q)
-            ? numberIs(where, q).or('plate', '=', normalizePlate(q))
-            : where('plate', '=', normalizePlate(q))),
-        flag && where('needs_review', '=', true),
-        flag && flag !== 'any' && where(sql`cast(flags as text)`, 'like', `%"${flag}"%`),
-        from && where('issued_at', '>=', from),
-        to && where('issued_at', '<', to),
-      ].filter(Boolean),
-    ),
-  );
-}
+const violationById = prepared((scope, $) => namedViolations(scope).select('evidence').where('id', '=', $.id));
 
-/** An officer may list one vehicle's history, or a shift of their own. */
-export async function checkFilters(scope, { plate, state, lot_id, officer_id, shift_id }) {
-  const isManager = hasRole(scope.user, 'manager');
-  if (!isManager && !shift_id && !(plate && state)) throw forbidden('Give a plate and a state, or one of your shifts.');
-  if (lot_id) await scope.find('lots', lot_id, 'lot');
-  if (officer_id) await scope.find('users', officer_id, 'officer');
-  const shift = shift_id && (await scope.find('shifts', shift_id, 'shift'));
-  if (shift && !isManager && shift.officer_id !== scope.user.id) throw notFound('shift');
-}
+const its = (table, columns, order) =>
+  prepared((scope, $) => scope.selectFrom(table).select(columns).where('violation_id', '=', $.id).orderBy(order));
 
-export async function listViolations(scope, filters) {
-  const page = await pageOf(filtered(withNames(scope), filters), filters, { table: 'violations', by: 'issued_at' });
-  return { ...page, items: page.items.map(({ evidence, ...violation }) => present(violation, scope.now())) };
-}
+const PAYMENT = ['id', 'violation_id', 'amount_cents', 'method', 'provider_ref', 'paid_at'];
+const DISPUTE = ['id', 'status', 'created_at', 'reviewed_at'];
+const CHANGE = ['action', 'actor_name', 'at'];
+
+const payments = its('payments', PAYMENT, 'paid_at');
+const FOR_OFFICERS = {
+  disputes: its('disputes', DISPUTE, 'created_at'),
+  history: its('violation_history', CHANGE, 'revision'),
+};
+const FOR_MANAGERS = {
+  disputes: its('disputes', [...DISPUTE, 'email', 'reason', 'review_note', 'email_sent_at'], 'created_at'),
+  history: its('violation_history', [...CHANGE, 'note'], 'revision'),
+};
 
 export async function readViolation(scope, id) {
-  const violation = await withNames(scope).where('id', '=', id).executeTakeFirst();
+  const [violation] = await scope.run(violationById, { id });
   if (!violation) throw notFound('violation');
-  const its = (table, columns) => scope.selectFrom(table).select(columns).where('violation_id', '=', id);
-  const forManagers =
-    scope.user && hasRole(scope.user, 'manager') ? ['email', 'reason', 'review_note', 'email_sent_at'] : [];
+  const { disputes, history } = scope.user && hasRole(scope.user, 'manager') ? FOR_MANAGERS : FOR_OFFICERS;
   return {
-    ...present(violation, scope.now()),
+    ...addAmounts(violation, scope.now()),
     photos: (await photosOf(scope, id)).map(presentPhoto),
-    payments: await its('payments', ['id', 'violation_id', 'amount_cents', 'method', 'provider_ref', 'paid_at'])
-      .orderBy('paid_at')
-      .execute(),
-    dispute:
-      (await its('disputes', ['id', 'status', 'created_at', 'reviewed_at', ...forManagers]).executeTakeFirst()) ?? null,
-    history: await its('violation_history', ['action', 'actor_name', 'at', ...(forManagers.length > 0 ? ['note'] : [])])
-      .orderBy('revision')
-      .execute(),
+    payments: await scope.run(payments, { id }),
+    dispute: (await scope.run(disputes, { id }))[0] ?? null,
+    history: await scope.run(history, { id }),
   };
 }

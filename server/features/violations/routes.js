@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import * as z from 'zod';
-import { id, instant, line, oneOf, optional, paging, plate, state } from '#rules/schemas/fields.js';
+import { id, instant, line, list, oneOf, optional, paging, plate, state } from '#rules/schemas/fields.js';
 import { clearFlagsRequest, issueRequest, voidRequest } from '#rules/schemas/violations.js';
 import { FLAGS, STATUSES } from '#rules/statuses.js';
 import { sendImage } from '../../http/images.js';
@@ -8,8 +8,9 @@ import { reply, route } from '../../http/route.js';
 import { clearFlags, voidViolation } from './changes.js';
 import { exportViolations } from './export.js';
 import { issueViolation } from './issue.js';
+import { checkFilters, listViolations } from './list.js';
 import { addPhoto, presentPhoto } from './photos.js';
-import { checkFilters, listViolations, readViolation } from './records.js';
+import { readViolation } from './records.js';
 
 const filters = z.object({
   plate: optional(plate),
@@ -24,6 +25,8 @@ const filters = z.object({
   from: optional(instant),
   to: optional(instant),
 });
+
+const flagReview = clearFlagsRequest.extend({ flags: list(oneOf(FLAGS), FLAGS.length).optional() });
 
 export const routes = [
   route(
@@ -81,9 +84,9 @@ export const routes = [
   ),
   route(
     'POST /violations/:id/clear-flags',
-    { who: 'manager', summary: 'Clear the flags with a note', body: clearFlagsRequest },
+    { who: 'manager', summary: 'Clear the flags named, or all, with a note', body: flagReview },
     async ({ scope, params, body }) => {
-      await clearFlags(scope, params.id, body.note);
+      await clearFlags(scope, params.id, body);
       return readViolation(scope, params.id);
     },
   ),
