@@ -33,8 +33,11 @@ export async function createDatabase(url) {
   };
 }
 
-/** A throwaway PostgreSQL on a free loopback port. */
-export async function startPostgres() {
+/**
+ * A throwaway PostgreSQL on a free loopback port. Without fsync a commit still survives a crash of PostgreSQL, though
+ * not of the machine.
+ */
+export async function startPostgres(settings = ['fsync=off']) {
   const programs = findPostgres();
   if (!programs) throw new Error('PostgreSQL was not found. Install it, or put its initdb on PATH.');
   const folder = scratchFolder('postgres');
@@ -48,8 +51,7 @@ export async function startPostgres() {
 
   const [port] = await freePorts(1);
   const url = `postgres://lotwarden@127.0.0.1:${port}/postgres`;
-  // Without fsync a commit still survives a crash of PostgreSQL, though not of the machine.
-  const tuning = ['listen_addresses=127.0.0.1', 'unix_socket_directories=', 'max_connections=300', 'fsync=off'];
+  const tuning = ['listen_addresses=127.0.0.1', 'unix_socket_directories=', 'max_connections=300', ...settings];
   const launch = () =>
     startService(
       path.join(programs, 'postgres'),
