@@ -19,7 +19,12 @@ function closeWithToken(socket) {
  * other's sockets through it.
  */
 export function createSockets(httpServer, context, pool) {
-  const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: 10_000 });
+  const io = new Server(httpServer, {
+    serveClient: false,
+    maxHttpBufferSize: 10_000,
+    // The positions of 1,000 officers take 400 kB uncompressed.
+    perMessageDeflate: { threshold: 2048 },
+  });
   if (pool)
     io.adapter(createAdapter(pool, { errorHandler: (err) => context.log.warn({ err }, 'socket relay failed') }));
   io.use((socket, next) =>
