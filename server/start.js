@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { createFiles } from './adapters/files/index.js';
 import { createMail } from './adapters/mail/index.js';
 import { createPayment } from './adapters/payment/index.js';
@@ -9,6 +8,7 @@ import { migrate } from './db/migrate.js';
 import { loadSecrets } from './db/secrets.js';
 import { loadFromFeatures, loadRoutes } from './features/index.js';
 import { setupLink } from './features/operators/index.js';
+import { createHttpServer } from './http/httpServer.js';
 import { createSockets } from './http/sockets.js';
 import { createBackground, scheduleJobs } from './jobs.js';
 import { createLog } from './log.js';
@@ -40,7 +40,6 @@ export async function startServer({ env = process.env, now = Date.now } = {}) {
   await migrate(db);
 
   const background = createBackground(log);
-  const server = http.createServer({ keepAliveTimeout: 65_000 });
   const context = {
     db,
     engine,
@@ -53,7 +52,7 @@ export async function startServer({ env = process.env, now = Date.now } = {}) {
     baseUrl: () => settings.PUBLIC_URL ?? url,
   };
   const workers = await loadFromFeatures('jobs.js');
-  server.on('request', createApp(context, await loadRoutes()));
+  const server = createHttpServer(createApp(context, await loadRoutes()));
   context.io = createSockets(server, context, pool);
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
   const url = addressOf(server);

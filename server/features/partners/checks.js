@@ -1,12 +1,12 @@
 import { RIGHT_KINDS, judgeRights } from '#rules/rights.js';
 import { toInstant } from '#rules/time.js';
 import { cacheCheck } from './cache.js';
-import { localRights, placeOf } from './local.js';
+import { LOCAL_SOURCE, localRights, placeOf } from './local.js';
 import { flagEarlierTickets } from './records.js';
 import { askRemote } from './remote.js';
 
 const WAIT_AT_ISSUE_MS = 1000;
-const NOT_ASKED = { rights: [], source: 'local' };
+const NOT_ASKED = { rights: [], source: LOCAL_SOURCE };
 
 /** Reads the stored rights, and asks the remote partner if there is one and none of them is active. */
 async function ask(scope, question) {

@@ -1,9 +1,10 @@
+import { sql } from 'kysely';
 import { nearSearchKeys } from '#rules/nearMatch.js';
 import { EXPIRED_FOR, RIGHT_KINDS, covers } from '#rules/rights.js';
 import { toInstant } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 
-const LOCAL_SOURCE = 'local';
+export const LOCAL_SOURCE = 'local';
 
 export const placeOf = (lot) => (lot ? { zone: lot.partner_zone_code } : null);
 
@@ -11,7 +12,7 @@ const candidates = prepared((scope, $) => {
   const by = (column, value, since) =>
     scope
       .selectFrom('partner_records')
-      .select(['plate', 'state', 'zone', 'valid_from', 'valid_until'])
+      .select(['plate', 'state', 'zone', 'valid_from', 'valid_until', sql.lit(LOCAL_SOURCE).as('source')])
       .where('kind', '=', $.kind)
       .where(column, '=', value)
       .where('ends_at', '>=', since);
@@ -23,9 +24,9 @@ const candidates = prepared((scope, $) => {
 });
 
 /** The stored rights that could bear on a plate at `time`: its own, and those of plates that share one of its ends. */
-export async function localRights(scope, { kind, vehicle: { plate }, time }) {
+export function localRights(scope, { kind, vehicle: { plate }, time }) {
   const [short, long] = nearSearchKeys(plate);
-  const rows = await scope.run(candidates, {
+  return scope.run(candidates, {
     kind,
     plate,
     since: toInstant(time - EXPIRED_FOR[kind]),
@@ -36,7 +37,6 @@ export async function localRights(scope, { kind, vehicle: { plate }, time }) {
     longHead: long.head === short.head ? null : long.head,
     longTail: long.tail === short.tail ? null : long.tail,
   });
-  return rows.map((row) => ({ ...row, source: LOCAL_SOURCE }));
 }
 
 /** Whether a stored payment or permit covers the vehicle in this lot at `time` (milliseconds). */
