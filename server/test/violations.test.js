@@ -86,6 +86,21 @@ test("a search finds a plate by its beginning and a ticket by its number's digit
   assert.deepEqual((await op.manager.get(`/violations?q=${plain.number}`)).items, []);
 });
 
+test('the pages of a period hold each of its tickets once, and none from after it', async () => {
+  const own = await newOperator(server);
+  const now = Date.now();
+  const times = [1, 2, 3, 3, 3, 4, 5].map((hours) => toInstant(now - hours * HOUR));
+  const tickets = await Promise.all(times.map((issued_at) => own.cite({ issued_at, offline: true })));
+  const page = (cursor = '') => own.manager.get(`/violations?limit=2&from=${times[5]}&to=${times[1]}&cursor=${cursor}`);
+  const first = await page();
+  const second = await page(first.next_cursor);
+  const idsOf = (items) => items.map(({ id }) => id).sort();
+  assert.deepEqual(idsOf([...first.items, ...second.items]), idsOf(tickets.slice(2, 6)));
+  assert.equal(second.next_cursor, null);
+  const fromLater = (await own.manager.get('/violations?limit=1')).next_cursor;
+  assert.deepEqual((await page(fromLater)).items, first.items);
+});
+
 test('of six photos sent at once four are kept, and the rest leave no file', async () => {
   const { id } = await op.cite();
   const send = async () =>

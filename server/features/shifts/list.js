@@ -8,7 +8,7 @@ import { presentShift } from './shift.js';
 import { REFRESH_BUDGET_MS, refreshFigures } from './storedFigures.js';
 
 /** A page of shifts with their figures, newest first. */
-export async function listShifts(scope, filter, { open, limit, cursor }) {
+export async function listShifts(scope, { to, ...filter }, { open, limit, cursor }) {
   const oldestOpen = toInstant(scope.now() - MAX_SHIFT_MS);
   const shifts = matching(shiftsWithFigures(scope), filter).$if(Boolean(open), (all) =>
     all.where(({ and, eb, not }) => {
@@ -16,7 +16,7 @@ export async function listShifts(scope, filter, { open, limit, cursor }) {
       return open === 'true' ? isOpen : not(isOpen);
     }),
   );
-  const page = await pageOf(shifts, { limit, cursor }, { table: 'shifts', by: 'started_at', direction: 'desc' });
+  const page = await pageOf(shifts, { limit, cursor }, { table: 'shifts', by: 'started_at', before: to });
 
   const deadline = performance.now() + REFRESH_BUDGET_MS;
   const items = [];

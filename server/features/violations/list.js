@@ -29,11 +29,10 @@ export async function listViolations(scope, { number, q, flag, from, to, ...filt
         flag && where('needs_review', '=', true),
         flag && flag !== 'any' && where(sql`cast(flags as text)`, 'like', `%"${flag}"%`),
         from && where('issued_at', '>=', from),
-        to && where('issued_at', '<', to),
       ].filter(Boolean),
     ),
   );
-  const page = await pageOf(query, filters, { table: 'violations', by: 'issued_at' });
+  const page = await pageOf(query, filters, { table: 'violations', by: 'issued_at', before: to });
   const now = scope.now();
   for (const violation of page.items) addAmounts(violation, now);
   return page;
