@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { draftIn } from '../server/test/support/operator.js';
-import { button, checkScreen, eventually, field, LOT_CENTRE, see, seedOperator, startSite } from './support/index.js';
+import {
+  button,
+  checkScreen,
+  eventually,
+  field,
+  LOT_CENTRE,
+  see,
+  seedOperator,
+  signIn,
+  startSite,
+} from './support/index.js';
 import { startShift } from './support/officer.js';
 import { openShift, pingAt, sendPings, walkShift } from './support/walkedShift.js';
 
@@ -46,6 +56,20 @@ test('a marker ages by itself, keeps its name as text, and catches up after a lo
   await checkScreen(page, 'live-map-phone');
   await officer.post(`/shifts/${shift.id}/end`, {});
   await see(page, '0 on shift');
+});
+
+test('a phone says that the officers could not be loaded, and is not called live until they are', async () => {
+  const { manager, officer, lot } = await seedOperator(site);
+  await openShift(officer, lot);
+  const page = await site.newPage('small');
+  await page.route('/live', (route) => route.fulfill({ status: 500, json: { error: { message: 'Failed.' } } }));
+  await page.goto('/app/map');
+  await signIn(page, manager);
+  await see(page, 'The officers could not be loaded.');
+  assert.equal(await page.getByText('Live', { exact: true }).count(), 0);
+  await checkScreen(page, 'live-map-failed');
+  await page.unroute('/live');
+  await see(page, '1 on shift');
 });
 
 test('acceptance check 10: the replay’s line and pins match the pings and issue locations', async () => {

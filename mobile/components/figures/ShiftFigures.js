@@ -11,13 +11,16 @@ import { STATES } from './states';
 const HEADLINE = ['distance_m', 'active_s', 'violations_per_hour'];
 const WORK = ['violations', 'void_rate', 'dismissal_rate', 'duration_s', 'lookups', 'lookups_per_hour'];
 const PLACE = ['in_lot_s', 'lot_coverage', 'signal_coverage'];
-/** In a narrower window "11 h 20 min" would wrap, so the figures are set smaller. */
-const NARROW_WINDOW = 375;
+/** The sizes of figures and of headline figures at which "11 h 20 min" keeps to one line. */
+function sizesFor(windowWidth, sideBySide) {
+  if (sideBySide && windowWidth >= 1340) return [16, 28];
+  return windowWidth < 375 ? [14, 15] : [16, 18];
+}
 
 /** The figures of a shift, or of many together, alike for officer and manager. `onPage` is for the grey page. */
 function ShiftFigures({ figures, onPage }) {
   const sideBySide = useIsWide() && onPage;
-  const [size, headlineSize] = useWindowDimensions().width < NARROW_WINDOW ? [14, 15] : [16, 18];
+  const [size, headlineSize] = sizesFor(useWindowDimensions().width, sideBySide);
   const [explained, setExplained] = useState(null);
   const tile = (name, look) => (
     <FigureTile key={name} figures={figures} name={name} size={size} onPress={setExplained} {...look} />
@@ -30,7 +33,7 @@ function ShiftFigures({ figures, onPage }) {
       <FigureCaveats figures={figures} />
       <View style={[styles.figures, sideBySide && styles.row]}>
         <View style={panel}>
-          {HEADLINE.map((name) => tile(name, { size: sideBySide ? 28 : headlineSize }))}
+          {HEADLINE.map((name) => tile(name, { size: headlineSize }))}
           <View style={styles.split}>
             {states
               .filter(({ figure }) => figures[figure] > 0)

@@ -8,7 +8,7 @@ import Chip from '../Chip';
 import Text from '../Text';
 
 const LINKED = { tone: 'info', icon: 'radio', label: 'Live' };
-const UNLINKED = { tone: 'alert', icon: 'sync', label: 'Reconnecting' };
+const UNLINKED = { tone: 'alert', icon: 'sync', label: 'Not live' };
 
 /** How many are on shift, under which filters, and whether the screen is being kept current. */
 function LiveHeading({ count, filters }) {
@@ -25,7 +25,7 @@ function LiveHeading({ count, filters }) {
           </Text>
         ) : null}
       </View>
-      <View role="status">{linked !== null && <Chip {...(linked ? LINKED : UNLINKED)} />}</View>
+      <View role="status">{linked !== null && count !== null && <Chip {...(linked ? LINKED : UNLINKED)} />}</View>
     </View>
   );
 }

@@ -1,28 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
-import EmptyState from '../EmptyState';
-import LoadError from '../LoadError';
-import Loading from '../Loading';
+import { colors, space } from '../../theme';
+import Banner from '../Banner';
 import SetupSteps from '../office/SetupSteps';
 
-/** Why the list of officers is empty. `onClear` is given when a filter is set. */
-export default function NobodyShown({ query, onClear }) {
-  if (!query.data) return query.error ? <LoadError query={query} /> : <Loading />;
-  if (onClear) {
-    return <EmptyState icon="search" title="Nobody matches" action={{ title: 'Show everyone', onPress: onClear }} />;
-  }
+/** Why the list of officers is empty, short enough for a phone's closed card. `onClear` is given when a filter is set. */
+export default function NobodyShown({ onClear }) {
   return (
     <View style={styles.empty}>
-      <SetupSteps />
-      <EmptyState
-        icon="walk-outline"
-        title="Nobody is on shift"
-        message="Officers appear here as soon as they start one."
-      />
+      <SetupSteps style={styles.steps} />
+      {onClear ? (
+        <Banner icon="search" title="Nobody matches" action={{ title: 'Show all', onPress: onClear }} />
+      ) : (
+        <Banner icon="walk-outline" title="Nobody is on shift" message="Officers appear here once they start one." />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { padding: space.sm },
+  empty: { gap: space.sm, padding: space.sm, paddingTop: 0 },
+  steps: { backgroundColor: colors.strip },
 });

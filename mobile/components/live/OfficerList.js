@@ -4,7 +4,7 @@ import OfficerRow from './OfficerRow';
 
 const keyOf = (officer) => officer.shift_id;
 
-export default function OfficerList({ officers, header, empty, onPress, onLocate }) {
+export default function OfficerList({ officers, empty, onPress, onLocate }) {
   const renderItem = useCallback(
     ({ item }) => <OfficerRow officer={item} onPress={onPress} onLocate={onLocate} />,
     [onPress, onLocate],
@@ -17,7 +17,6 @@ export default function OfficerList({ officers, header, empty, onPress, onLocate
       tabIndex={0}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={header}
       ListEmptyComponent={empty}
       renderItem={renderItem}
     />

@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useNow } from '../../hooks/useNow';
-import { useLiveQuery } from '../../store/live';
 import { matchesWords } from '../../utils/search';
 import { isInGroup, standingOf } from './officerStatus';
 
@@ -8,14 +6,12 @@ import { isInGroup, standingOf } from './officerStatus';
 const AGEING_MS = 5000;
 
 /** `onShift` are the officers of the chosen lot, and `shown` those of them that the group and the search leave. */
-export function useLiveOfficers({ lotId, group, search }) {
-  // A tab stays mounted behind other screens, where redrawing it would only slow them.
-  const query = useLiveQuery(undefined, { skip: !useIsFocused() });
+export function useLiveOfficers(items = [], { lotId, group, search }) {
   const now = useNow(AGEING_MS);
-  const onShift = (query.data ?? [])
+  const onShift = items
     .map((item) => standingOf(item, now))
     .filter((officer) => officer.open && (!lotId || officer.lot_id === lotId));
   const matches = matchesWords(search);
   const shown = onShift.filter((officer) => (!group || isInGroup(officer, group)) && matches(officer.full_name));
-  return { query, onShift, shown };
+  return { onShift, shown };
 }

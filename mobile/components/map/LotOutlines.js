@@ -6,7 +6,11 @@ import Pin from '../../device/map/Pin';
 import { boundsOf } from '../../device/map/view';
 import { gather, placeInView, useMapView } from './gather';
 
-const NAME_ROOM = { width: 180, height: 28 };
+/** About what the longest name takes as a caption, in points. */
+const roomFor = (names) => ({
+  width: Math.min(180, 16 + 7 * Math.max(...names.map((name) => name.length))),
+  height: 28,
+});
 /** With more lots than this in view, those that are drawn as specks go unnamed, or names would bury the map. */
 const FEW_LOTS = 8;
 const SPECK_POINTS = 60;
@@ -32,7 +36,7 @@ function LotOutlines({ lots, filled }) {
       {tags.map(({ lot }) => (
         <Area key={lot.id} geometry={lot.boundary} filled={filled} />
       ))}
-      {gather(named, NAME_ROOM).map(({ position, items: [{ lot }] }) => (
+      {gather(named, roomFor(named.map(({ item }) => item.lot.name))).map(({ position, items: [{ lot }] }) => (
         <Pin key={`name ${lot.id}`} position={position} size={0} caption={lot.name} />
       ))}
     </>

@@ -15,8 +15,7 @@ const NO_INSETS = { top: 0, bottom: 0 };
 /**
  * A map that fills its parent, with Area, Line and Pin layers as children. It frames the positions in `fit` when there
  * first are some and whenever `fitKey` changes, and otherwise stays where the user put it. `insets` are the heights
- * that bars cover; `provisional` ones frame it again once they are final. A map `inPage` leaves the mouse wheel to
- * the page. The ref has `fitTo(positions)`.
+ * that bars cover. A map `inPage` leaves the mouse wheel to the page. The ref has `fitTo(positions)`.
  */
 export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_INSETS, inPage, onPress, children }) {
   const operator = useSelector(selectOperator);
@@ -26,16 +25,35 @@ export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_IN
   const tileUrl = Platform.OS === 'web' ? operator?.tile_url : null;
   const canFit = fit.length > 0;
 
-  function fitTo(positions, animated = true) {
+  function show(positions, animated) {
     if (ready && positions.length > 0) surface.current.show(boundsOf(positions), animated);
   }
 
-  const refit = useSteadyCallback(() => fitTo(fit));
+  const refit = useSteadyCallback(() => show(fit, true));
   const zoomBy = useSteadyCallback((steps) => surface.current.zoomBy(steps));
+  const handled = useRef(false);
 
-  useImperativeHandle(ref, () => ({ fitTo }));
-  const frame = useEffectEvent(() => fitTo(fit, false));
-  useEffect(() => frame(), [ready, canFit, fitKey, insets.provisional]);
+  function noteHandling() {
+    handled.current = true;
+    return false;
+  }
+
+  useImperativeHandle(ref, () => ({
+    fitTo(positions) {
+      noteHandling();
+      show(positions, true);
+    },
+  }));
+
+  const frame = useEffectEvent(() => show(fit, false));
+  useEffect(() => {
+    handled.current = false;
+    frame();
+  }, [ready, canFit, fitKey]);
+  // Bars are measured after the first frame, and grow with what they hold.
+  useEffect(() => {
+    if (!handled.current) frame();
+  }, [insets.top, insets.bottom]);
 
   if (!canDrawMap()) {
     return (
@@ -50,7 +68,7 @@ export default function MapCanvas({ ref, label, fit = [], fitKey, insets = NO_IN
   }
 
   return (
-    <View style={styles.canvas}>
+    <View style={styles.canvas} onStartShouldSetResponderCapture={noteHandling}>
       <MapViewContext value={view}>
         <MapSurface
           ref={surface}

@@ -5,7 +5,7 @@ import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { colors, radii, shadows, space } from '../../theme';
 import IconButton from '../IconButton';
 
-const PANEL_WIDTH = 400;
+const PANEL_WIDTH = { width: '40%', minWidth: 352, maxWidth: 400 };
 const SWIPE = 12;
 /** A closed card shows this much of its list, if the map keeps at least SMALLEST_MAP. */
 const PEEK = 84;
@@ -23,11 +23,7 @@ export default function MapWithPanel({ name, open, onOpenChange, renderMap, chil
   const [pinned, setPinned] = useState(0);
   const floor = bottom + space.sm;
   const closed = pinned + (height - top - floor - pinned - PEEK >= SMALLEST_MAP ? PEEK : 0);
-  const provisional = height === 0 || pinned === 0;
-  const insets = useMemo(
-    () => (isWide ? undefined : { top, bottom: floor + closed, provisional }),
-    [isWide, top, floor, closed, provisional],
-  );
+  const insets = isWide ? undefined : { top, bottom: floor + closed };
   const swipe = useMemo(
     () =>
       PanResponder.create({
@@ -86,7 +82,7 @@ export default function MapWithPanel({ name, open, onOpenChange, renderMap, chil
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   wide: { flex: 1, flexDirection: 'row' },
-  side: { width: PANEL_WIDTH, backgroundColor: colors.white, borderLeftWidth: 1, borderLeftColor: colors.hairline },
+  side: { ...PANEL_WIDTH, backgroundColor: colors.white, borderLeftWidth: 1, borderLeftColor: colors.hairline },
   under: {
     padding: space.sm,
     paddingTop: space.md,

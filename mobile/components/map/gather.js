@@ -30,10 +30,13 @@ export function placeInView(items, positionOf, view) {
 }
 
 function nearestTo({ x, y }, groups) {
-  let [nearest, least] = [null, Infinity];
+  let nearest;
+  let least = Infinity;
   for (const group of groups) {
     const gap = (group.x - x) ** 2 + (group.y - y) ** 2;
-    if (gap < least) [nearest, least] = [group, gap];
+    if (gap >= least) continue;
+    nearest = group;
+    least = gap;
   }
   return nearest;
 }

@@ -11,7 +11,9 @@ export default function RowTitle({ title, note, figures }) {
       <Text variant="strong" numberOfLines={2}>
         {title}
       </Text>
-      <Text variant="caption">{note}</Text>
+      <Text variant="caption" numberOfLines={2}>
+        {note}
+      </Text>
       {figures.mocked_pings > 0 && <Chip tone="alert" icon="warning" label="Mock locations" />}
       {gap && <Chip icon="cloud-offline-outline" label={gap} />}
     </View>

@@ -45,8 +45,8 @@ export function shapeOf(route) {
 }
 
 /**
- * Where the officer was at an instant, with the way there over the last `tailMs`. It is null before the first ping.
- * In a silence it is the last known place, since a guessed position would be taken for a fact.
+ * Where the officer was at an instant, or null before the first ping. In a silence it is the last known place, since
+ * a guessed position would be taken for a fact. `points` from `first` to `last` are the way there over `tailMs`.
  */
 export function wayTo({ runs }, time, tailMs) {
   const points = runs[indexAt(runs, time)]?.points;
@@ -58,7 +58,7 @@ export function wayTo({ runs }, time, tailMs) {
     lat: before.lat + (after.lat - before.lat) * share,
     lng: before.lng + (after.lng - before.lng) * share,
   };
-  return { position, tail: [...points.slice(indexAt(points, time - tailMs) + 1, index + 1), position] };
+  return { position, points, first: indexAt(points, time - tailMs) + 1, last: index + 1 };
 }
 
 export const stateAt = ({ periods }, time) => periods[indexAt(periods, time)]?.state ?? 'no_signal';

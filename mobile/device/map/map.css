@@ -56,7 +56,8 @@
 
 .map-caption {
   position: absolute;
-  top: 100%;
+  /* A stop's small ring often lies under a larger pin, and its length must still show. */
+  top: max(100%, 50% + 17px);
   left: 50%;
   max-width: 166px;
   padding: 0 7px;

@@ -18,7 +18,6 @@ export default function Events({ navigation }) {
   const { data: lots } = useAllLotsQuery();
   const [removeEvent] = useRemoveEventMutation();
   const [adding, setAdding] = useState(false);
-  const lotOf = (event) => event.lot_name;
   const starts = (event) => formatDateTime(event.starts_at, zone);
   const ends = (event) => formatDateTime(event.ends_at, zone);
   const noLots = lots?.length === 0;
@@ -34,15 +33,14 @@ export default function Events({ navigation }) {
         }
         columns={[
           { title: 'Event', flex: 1.8, render: (event) => event.name },
-          { title: 'Lot', flex: 1.3, render: lotOf },
+          { title: 'Lot', flex: 1.3, render: (event) => event.lot_name },
           { title: 'Starts', flex: 1.5, render: starts },
           { title: 'Ends', flex: 1.5, render: ends },
           { title: 'Status', render: standing },
         ]}
         row={(event) => ({
-          icon: 'calendar-outline',
           title: event.name,
-          subtitle: `${lotOf(event)}\nFrom ${starts(event)}\nUntil ${ends(event)}`,
+          subtitle: `${event.lot_name}\nFrom ${starts(event)}\nUntil ${ends(event)}`,
           children: standing(event),
         })}
         empty={{

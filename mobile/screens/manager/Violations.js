@@ -7,6 +7,7 @@ import FilterBar from '../../components/office/violations/FilterBar';
 import { isFiltered, queryOf } from '../../components/office/violations/filters';
 import Standing from '../../components/office/violations/Standing';
 import Screen from '../../components/Screen';
+import Text from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { exportViolations, useViolationListInfiniteQuery } from '../../store/office/violations';
@@ -20,10 +21,10 @@ const EMPTY = {
 const NO_MATCH = {
   icon: 'search-outline',
   title: 'No violation matches',
-  message: 'Search by the start of a plate or by a violation’s number, or clear the filters.',
+  message: 'Search by a plate’s first 3 characters or more, or by a number: 123 finds V-27-000123.',
 };
 
-/** In a narrower window the table leaves out the lot and the officer, which the filters and the record still show. */
+/** In a narrower window the table leaves out the type, lot and officer, which the record still shows. */
 const ROOMY_WINDOW = 1200;
 
 const dueOf = (violation) => (violation.amount_due_cents ? formatMoney(violation.amount_due_cents) : '');
@@ -53,17 +54,26 @@ export default function Violations({ navigation, route }) {
         }
         columns={[
           { title: 'Plate', flex: 1.2, render: vehicleName },
-          { title: 'Number', flex: 1.1, render: (violation) => violation.number },
+          { title: 'Number', flex: 1.15, render: (violation) => violation.number },
           { title: 'Issued', flex: 1.45, render: issued },
-          { title: 'Type', flex: 1.4, render: (violation) => violation.type_label },
+          { title: 'Type', flex: 1.4, needsRoom: true, render: (violation) => violation.type_label },
           { title: 'Lot', flex: 1.4, needsRoom: true, render: (violation) => violation.lot_name },
           { title: 'Officer', flex: 1.3, needsRoom: true, render: (violation) => violation.officer_name },
           { title: 'Status', flex: 1.3, render: standing },
-          { title: 'Due', flex: 0.8, align: 'right', render: dueOf },
+          { title: 'Due', flex: 0.9, align: 'right', render: dueOf },
         ].filter((column) => roomy || !column.needsRoom)}
         row={(violation) => ({
           title: vehicleName(violation),
-          subtitle: `${violation.type_label} · ${violation.lot_name}\n${violation.number} · ${issued(violation)}`,
+          subtitle: (
+            <>
+              <Text variant="secondary" numberOfLines={2}>
+                {violation.type_label} · {violation.lot_name}
+              </Text>
+              <Text variant="secondary">
+                {violation.number} · {issued(violation)}
+              </Text>
+            </>
+          ),
           children: standing(violation),
           trailing: dueOf(violation),
         })}

@@ -6,6 +6,8 @@ import { liveSlice } from './slice';
 
 /** However many positions arrive, the screen is redrawn at most this often. */
 const REDRAW_MS = 300;
+/** A console on a wall has nobody to press Try again. */
+const RETRY_MS = 10_000;
 /** The link is remade whenever its token runs out, and so short a gap is not worth a notice. */
 const LINK_GRACE_MS = 2000;
 
@@ -17,9 +19,9 @@ async function followPositions(_, { dispatch, getCacheEntry, updateCachedData, c
 
   // A reply on its way may be older than what was pushed meanwhile, so pushes wait for it and are applied on top.
   function redraw() {
-    const { isLoading, data } = getCacheEntry();
+    const { isLoading, isError, startedTimeStamp, data } = getCacheEntry();
     if (isLoading) return;
-    if (stale) {
+    if (stale || (isError && Date.now() - startedTimeStamp > RETRY_MS)) {
       stale = false;
       dispatch(liveApi.endpoints.live.initiate(undefined, { subscribe: false, forceRefetch: true }));
     } else if (data && waiting.size > 0) {

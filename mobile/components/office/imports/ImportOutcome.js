@@ -11,7 +11,11 @@ export default function ImportOutcome({ name, result, error, onAnswer }) {
   if (result) {
     return (
       <>
-        <Banner tone="paid" title={`Imported ${countOf(result.imported, 'row')}`} message={name} />
+        <Banner
+          tone="paid"
+          title={`${result.still_storing ? 'Accepted' : 'Imported'} ${countOf(result.imported, 'row')}`}
+          message={result.still_storing ? `${name} is still being stored. It will all appear within minutes.` : name}
+        />
         {result.ignored_columns ? (
           <Banner title="Columns that were not read" message={result.ignored_columns.join(', ')} />
         ) : null}

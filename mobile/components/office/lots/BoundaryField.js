@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { currentPosition } from '../../../device/location';
 import { selectOperator } from '../../../store/reference/selectors';
@@ -25,6 +25,8 @@ export default function BoundaryField({ value, onChange, error, neighbours }) {
   // The map stays put while corners are tapped in, and moves only to what arrives from elsewhere.
   const [framed, setFramed] = useState(0);
   const { corners, selected } = drawing;
+  // The map takes the drags made on it, so some of the form must always show around it to scroll by.
+  const height = Math.min(380, useWindowDimensions().height * 0.45);
   const hasStreets = Boolean(useSelector(selectOperator)?.tile_url) || Platform.OS !== 'web';
   // A bare grid says nothing of where on Earth a tap would land.
   const hasBearings = hasStreets || corners.length > 0 || neighbours.length > 0;
@@ -51,7 +53,7 @@ export default function BoundaryField({ value, onChange, error, neighbours }) {
     <FieldFrame label="Boundary" error={error && !value ? 'Draw the boundary, with three corners or more.' : error}>
       <Text variant="secondary">{help()}</Text>
       {hasBearings && (
-        <View style={styles.map}>
+        <View style={[styles.map, { height }]}>
           <MapCanvas
             inPage
             label="Boundary map"
@@ -95,5 +97,5 @@ export default function BoundaryField({ value, onChange, error, neighbours }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 380, overflow: 'hidden', borderRadius: radii.card, borderWidth: 1, borderColor: colors.outline },
+  map: { overflow: 'hidden', borderRadius: radii.card, borderWidth: 1, borderColor: colors.outline },
 });

@@ -26,7 +26,7 @@ export default function PartnerEvidence({ violation: { evidence = [] } }) {
             subtitle={[
               valid_until && `Until ${formatDateTime(valid_until, zone)}`,
               `Checked ${formatDateTime(checked_at, zone)}`,
-              source && `Source: ${source}`,
+              source && `Source: ${source === 'local' ? 'your own records and feed' : source}`,
             ]
               .filter(Boolean)
               .join('\n')}

@@ -30,11 +30,12 @@ export default function RecordFacts({ violation }) {
         label="Printed as"
         value={violation.offline ? violation.temp_number : null}
       />
+      <DetailRow icon="key-outline" label="Portal code" value={violation.no_plate && violation.find_code} />
       <DetailRow icon="pricetag-outline" label="Fine" value={formatMoney(fine_cents)} />
       <DetailRow icon="calendar-outline" label="Pay by" value={when(violation.due_at)} />
       <DetailRow
         icon="add-circle-outline"
-        label="Added if late"
+        label={violation.late_fee_due_cents ? 'Late fee, now owed' : 'Added if late'}
         value={late_fee_cents ? formatMoney(late_fee_cents) : null}
       />
       {passage('Reason for the override', violation.override_reason)}
