@@ -1,4 +1,5 @@
-import { useFormat } from '../../hooks/useFormat';
+import { formatDateTime } from '@lotwarden/rules/time.js';
+import { useTimeZone } from '../../hooks/useTimeZone';
 import Card from '../Card';
 import DetailRow from '../DetailRow';
 import PhotoGrid from '../PhotoGrid';
@@ -6,8 +7,8 @@ import Section from '../Section';
 import Text from '../Text';
 
 export default function DriverSide({ dispute }) {
-  const format = useFormat();
-  const filed = `${format.date(dispute.created_at)}, ${format.time(dispute.created_at)}`;
+  const timeZone = useTimeZone();
+  const filed = formatDateTime(dispute.created_at, timeZone);
   return (
     <Section title="The driver says">
       <Card>

@@ -1,6 +1,7 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
+import { formatDateTime } from '@lotwarden/rules/time.js';
 import { useNavigation } from '@react-navigation/native';
-import { useFormat } from '../../hooks/useFormat';
+import { useTimeZone } from '../../hooks/useTimeZone';
 import { vehicleName } from '../../utils/vehicleName';
 import Button from '../Button';
 import Card from '../Card';
@@ -11,8 +12,8 @@ import Text from '../Text';
 
 export default function OfficerSide({ violation }) {
   const navigation = useNavigation();
-  const format = useFormat();
-  const issued = `${format.date(violation.issued_at)}, ${format.time(violation.issued_at)}`;
+  const timeZone = useTimeZone();
+  const issued = formatDateTime(violation.issued_at, timeZone);
   return (
     <Section title="The officer recorded">
       <Card>

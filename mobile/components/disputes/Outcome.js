@@ -1,4 +1,5 @@
-import { useFormat } from '../../hooks/useFormat';
+import { formatDate, formatDateTime } from '@lotwarden/rules/time.js';
+import { useTimeZone } from '../../hooks/useTimeZone';
 import Banner from '../Banner';
 import Card from '../Card';
 import DetailRow from '../DetailRow';
@@ -8,7 +9,7 @@ import { DECISIONS } from './decisions';
 
 /** A reviewed dispute's decision, and whether the driver has been told. */
 export default function Outcome({ dispute }) {
-  const format = useFormat();
+  const timeZone = useTimeZone();
   const { outcome, icon } = DECISIONS[dispute.status];
   const { email_sent_at: sentAt, mail } = dispute;
   const unsent = mail.status === 'failed' ? 'Not sent' : 'Sending…';
@@ -19,12 +20,12 @@ export default function Outcome({ dispute }) {
       <DetailRow
         icon="person-outline"
         label="Reviewed"
-        value={`${format.date(dispute.reviewed_at)} by ${dispute.reviewer_name}`}
+        value={`${formatDate(dispute.reviewed_at, timeZone)} by ${dispute.reviewer_name}`}
       />
       <DetailRow
         icon="mail-outline"
         label="Email"
-        value={sentAt ? `Sent ${format.date(sentAt)}, ${format.time(sentAt)}` : unsent}
+        value={sentAt ? `Sent ${formatDateTime(sentAt, timeZone)}` : unsent}
       />
       {mail.status === 'failed' ? <ResendNotice mail={mail} /> : null}
     </Card>

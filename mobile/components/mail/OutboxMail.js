@@ -1,5 +1,6 @@
+import { formatDateTime } from '@lotwarden/rules/time.js';
 import { useState } from 'react';
-import { useFormat } from '../../hooks/useFormat';
+import { useTimeZone } from '../../hooks/useTimeZone';
 import { useOutboxMailInfiniteQuery } from '../../store/mail';
 import Banner from '../Banner';
 import DataList from '../DataList';
@@ -8,10 +9,10 @@ import Dialog from '../Dialog';
 import Text from '../Text';
 
 export default function OutboxMail({ header }) {
-  const format = useFormat();
+  const timeZone = useTimeZone();
   const query = useOutboxMailInfiniteQuery({});
   const [open, setOpen] = useState(null);
-  const when = (mail) => `${format.date(mail.created_at)}, ${format.time(mail.created_at)}`;
+  const when = (mail) => formatDateTime(mail.created_at, timeZone);
   return (
     <>
       <DataList
