@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { planeAt } from '#rules/tracking/geo.js';
-import { button, checkScreen, eventually, LOT_CENTRE, see, seedOperator, startSite } from './support/index.js';
+import { button, checkScreen, eventually, LOT_CENTRE, see, seedOperator, signIn, startSite } from './support/index.js';
 
 const site = await startSite();
 after(() => site.stop());
@@ -96,4 +96,19 @@ test('with location refused the shift starts untracked, and follows the permissi
 
   await page.context().grantPermissions(['geolocation']);
   await eventually(async () => (await marker()).tracking && (await marker()).position);
+});
+
+test('Patrol works before the maps have arrived, and My Shift opens once they have', async () => {
+  const page = await site.newPage('phone');
+  await page.route('**/later-*.js', (route) => route.abort());
+  await page.goto('/app/');
+  await signIn(page, (await seedOperator(site)).officer);
+  await button(page, 'Start shift').click();
+  await see(page, 'Ready for offline lookups');
+  await page.context().setOffline(true);
+  await openTab(page, 'My shift');
+  await see(page, 'It opens by itself when there is a signal.');
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await button(page, 'Show the figures and violations').waitFor();
 });

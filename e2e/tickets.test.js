@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { buffer } from 'node:stream/consumers';
 import { after, before, test } from 'node:test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
@@ -64,6 +65,8 @@ test('tickets made offline in two tabs outlast reloads, print, and sync once', a
     assert.equal(await readQrCode(picture), `${site.url}/p/${operator.portal_slug}?number=${number}`);
   }
 
+  await page.goto('/app/my-shift');
+  await button(page, 'Show the figures and violations').waitFor();
   await page.goto('/app/queue');
   await see(page, 'Ticket for ABC123');
   await see(page, 'Ticket for XYZ789');
@@ -94,7 +97,9 @@ test('a ticket that is refused at sync waits under Needs attention', async () =>
   await manager.post('/block-entries', { plate: 'CLIENT1', state: 'CA', reason: 'Hotel shuttle' });
   await page.context().setOffline(false);
 
-  await button(page, /^Queue: 1 refused/).click();
+  await button(page, /^Queue: 1 refused/).waitFor();
+  await see(page, 'Ticket for CLIENT1');
+  await button(page, 'See why').click();
   await see(page, /Hotel shuttle/);
   await checkScreen(page, 'queue-refused');
   await button(page, 'Acknowledge and remove').click();
@@ -140,5 +145,15 @@ test('Print history makes a PDF of every violation, newest first, over as many p
     const { pages } = await onPaper(site.browser, await printedBy(page, button(page, 'Print history')), LETTER);
     assert.deepEqual(pages.join(' ').match(/V-\d\d-\d{6}/g), numbers);
     assert.equal(pages.length === 1, fitsOnePage);
+
+    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save as PDF').click()]);
+    const file = (await buffer(await download.createReadStream())).toString('latin1');
+    assert.deepEqual([download.suggestedFilename(), file.slice(0, 4)], ['History ABC123 CA.pdf', '%PDF']);
+    assert.deepEqual(file.match(/V-\d\d-\d{6}/g), numbers);
   }
+
+  // The PDF's own font has no heart, so that document goes to the print dialog whole.
+  await cite({ plate: 'I♥NY' });
+  await page.goto('/app/history?plate=I♥NY&state=CA');
+  assert.match(await printedBy(page, button(page, 'Save as PDF')), /I♥NY/);
 });

@@ -2,6 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 // Metro drops no unused code, so large parts of libraries that the app never calls are left out by name.
 const UNUSED = {
+  // Drawing HTML and SVG as pictures.
+  jspdf: /^(html2canvas|dompurify|canvg)$/,
   // Messages in other languages (English is imported apart), and schemas as code or as JSON.
   zod: /\/(locales\/index|compile|(de)?serialize|from-json-schema)\.c?js$/,
 };

@@ -33,6 +33,7 @@ export const colors = {
 export const tones = {
   blocked: { background: '#A31515', color: colors.white },
   paid: { background: '#1B5E20', color: colors.white },
+  fine: { background: '#EEF8EF', color: '#1B5E20' },
   alert: { background: '#FFF3E0', color: '#6B3A00' },
   caution: { background: '#FFC247', color: colors.text },
   error: { background: '#FFEBEE', color: colors.danger },
@@ -57,6 +58,7 @@ export const sizes = {
   dialog: 440,
   column: 680,
   page: 1200,
+  narrowBelow: 360,
   wideFrom: 900,
 };
 

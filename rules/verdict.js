@@ -27,9 +27,10 @@ function cautionsOfCheck(kind, check, remembered, now) {
 /**
  * Boils a lookup down to one verdict, and says what that means for Issue: `never`, `override` (with a reason),
  * `wait` or `allowed`. `checks` and `remembered` hold the partners' present and last known answers by kind; a check
- * that is still missing has not answered yet. Debt is no part of the verdict: it is no reason to cite.
+ * that is still missing has not answered yet. `blocked_states` are the other states in which this plate is blocked.
+ * Debt is no part of the verdict: it is no reason to cite.
  */
-export function judgePlate({ block, checks, remembered = {}, recent_citations = [] }, now) {
+export function judgePlate({ block, checks, remembered = {}, blocked_states = [], recent_citations = [] }, now) {
   if (block) return { verdict: 'blocked', issue: 'never', block, cautions: [] };
 
   const current = CHECK_KINDS.map((kind) => ({ kind, check: checkAt(checks[kind], now) }));
@@ -42,6 +43,7 @@ export function judgePlate({ block, checks, remembered = {}, recent_citations = 
   const answered = current.filter(({ check }) => check);
   const unknown = answered.filter(({ check }) => check.status === 'unavailable').map(({ kind }) => kind);
   const cautions = [
+    ...blocked_states.map((state) => ({ type: 'blocked_elsewhere', state })),
     ...answered.flatMap(({ kind, check }) => cautionsOfCheck(kind, check, remembered[kind], now)),
     ...recent_citations.slice(0, 1).map((citation) => ({ type: 'cited', citation })),
     ...(unknown.length > 0 ? [{ type: 'unknown', kinds: unknown }] : []),

@@ -5,13 +5,13 @@ import DiscardQuestion from './DiscardQuestion';
 
 /**
  * Asks before the user goes back from a screen with unsaved input, and calls `onLeave` once they do go back.
- * A `replace` after saving passes freely.
+ * A `replace` after saving passes freely. While `saving` nobody leaves, as it is too late to discard.
  */
-export default function LeaveGuard({ dirty, onLeave }) {
+export default function LeaveGuard({ dirty, saving, onLeave }) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
   usePreventRemove(Boolean(dirty), ({ data: { action } }) =>
-    action.type === 'REPLACE' ? navigation.dispatch(action) : setHeldAction(action),
+    action.type === 'REPLACE' ? navigation.dispatch(action) : saving || setHeldAction(action),
   );
   useEffect(
     () => navigation.addListener('beforeRemove', ({ data }) => dirty || data.action.type === 'REPLACE' || onLeave?.()),

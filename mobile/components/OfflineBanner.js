@@ -4,7 +4,8 @@ import { checkConnection, selectIsOffline } from '../store/connection';
 import { shadows, sizes, space } from '../theme';
 import Banner from './Banner';
 
-export default function OfflineBanner() {
+/** It floats over the tab bar, or is `docked` on a screen's footer. */
+export default function OfflineBanner({ docked }) {
   const dispatch = useDispatch();
   if (!useSelector(selectIsOffline)) return null;
   return (
@@ -13,11 +14,12 @@ export default function OfflineBanner() {
       icon="cloud-offline-outline"
       message="Can’t reach the server"
       action={{ title: 'Retry', onPress: () => dispatch(checkConnection()) }}
-      style={styles.banner}
+      style={docked ? styles.docked : styles.floating}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { width: '90%', maxWidth: sizes.dialog, alignSelf: 'center', marginBottom: space.sm, ...shadows.raised },
+  docked: { borderRadius: 0, paddingHorizontal: space.gutter },
+  floating: { width: '90%', maxWidth: sizes.dialog, alignSelf: 'center', marginBottom: space.sm, ...shadows.raised },
 });

@@ -15,9 +15,9 @@ import ScreenBody from './ScreenBody';
 
 /**
  * The frame of every signed-in screen: header, notices, body and footer. With `layout="fill"` the children lie behind
- * the floating bars and keep clear of them through useScreenInsets.
+ * the floating bars and keep clear of them through useScreenInsets. `saysWhenOffline` is for a screen that needs no banner for it.
  */
-export default function Screen({ title, action, footer, ...body }) {
+export default function Screen({ title, action, footer, saysWhenOffline, ...body }) {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const focused = useIsFocused();
@@ -26,6 +26,7 @@ export default function Screen({ title, action, footer, ...body }) {
   const heading = title ?? screen.title;
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('More'));
   const onBack = isTab || (isWide && screen.icon) ? undefined : goBack;
+  const offlineBanner = focused && !saysWhenOffline && <OfflineBanner docked={Boolean(footer)} />;
   const Header = isWide ? PageHeading : FloatingHeader;
 
   function headerAction() {
@@ -48,9 +49,10 @@ export default function Screen({ title, action, footer, ...body }) {
           style={[styles.bottom, { paddingBottom: footer ? 0 : floor }]}
           onLayout={({ nativeEvent }) => measure('bottom', nativeEvent.layout.height)}
         >
-          {focused ? <OfflineBanner /> : null}
+          {footer ? null : offlineBanner}
         </View>
       </View>
+      {footer ? offlineBanner : null}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: floor + space.md }]}>
           <View style={styles.footerColumn}>{footer}</View>

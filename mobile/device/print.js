@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { pdfName } from '../documents/html';
 
 // iOS ignores a document's own page margins.
 const MARGINS = { top: 18, right: 12, bottom: 18, left: 12 };
@@ -19,7 +20,7 @@ export async function printDocument({ html }) {
 
 export async function shareDocument({ html, name }) {
   const { uri } = await printToFileAsync({ html, margins: MARGINS });
-  const named = new File(Paths.cache, `${name.replace(/[^\w -]/g, '_')}.pdf`);
+  const named = new File(Paths.cache, pdfName(name));
   await new File(uri).move(named, { overwrite: true });
   await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
 }

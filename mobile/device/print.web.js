@@ -1,4 +1,10 @@
-export const SHARE_TITLE = 'Save as PDF';
+import { pdfName } from '../documents/html';
+import { shareFile } from './files';
+
+const type = 'application/pdf';
+const canShare = Boolean(navigator.canShare?.({ files: [new File([], 'any.pdf', { type })] }));
+
+export const SHARE_TITLE = canShare ? 'Share PDF' : 'Save as PDF';
 
 let frame = null;
 
@@ -15,5 +21,18 @@ export function printDocument({ html }) {
   });
 }
 
-/** A browser makes its PDFs in the print dialog. */
-export const shareDocument = printDocument;
+/** False if the browser would not open its share sheet, as when the tap was too long ago. Closing it is no failure. */
+const offer = (file) =>
+  navigator.share({ files: [file] }).then(
+    () => true,
+    (error) => error.name === 'AbortError',
+  );
+
+/** Shares or downloads a PDF. Where none can be made here, the print dialog can still save one, in any script. */
+export async function shareDocument(printable) {
+  const maker = await import('../documents/pdf.web').catch(() => null);
+  const bytes = maker?.pdfOf(printable);
+  if (!bytes) return printDocument(printable);
+  const name = pdfName(printable.name);
+  return (canShare && (await offer(new File([bytes], name, { type })))) || shareFile({ name, type, bytes });
+}

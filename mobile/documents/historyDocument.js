@@ -2,20 +2,21 @@ import { formatMoney } from '@lotwarden/rules/money.js';
 import { formatDateTime } from '@lotwarden/rules/time.js';
 import { countOf } from '../utils/format';
 import { STATUS_LOOKS } from '../utils/statusLooks';
+import { vehicleName } from '../utils/vehicleName';
 import { html, printable } from './html';
-import { vehicleName } from './ticketWords';
 
 export const INCOMPLETE = 'Offline, so this history may be incomplete. It holds only what this device knows.';
 
 // On a roll, each violation's cells stack.
 const STYLE = `
+  @page { @bottom-right { content: counter(page) ' of ' counter(pages); font: 8pt Helvetica, Arial, sans-serif; } }
   body { font-size: 10pt; }
   h1 { font-size: 1.6em; }
   table { margin-top: 1em; }
   th { border-bottom: 1.5pt solid; }
   tbody tr { border-bottom: 0.5pt solid; }
   th, td { padding-right: 0.6em; }
-  .whole { white-space: nowrap; }
+  th, .whole { white-space: nowrap; }
   .warning { margin-top: 0.6em; padding: 0.4em; border: 1.5pt solid; font-weight: bold; }
   @media (max-width: 5in) {
     thead { display: none; }
@@ -28,10 +29,11 @@ export function historyDocument({ vehicle, violations, complete, operator, now }
   const when = (instant) => formatDateTime(instant, operator.timezone);
   const columns = [
     ['Number', (item) => item.number, 'whole'],
-    ['Issued', (item) => when(item.issued_at)],
+    ['Issued', (item) => when(item.issued_at), 'whole'],
     ['Violation', (item) => item.type_label],
     ['Lot', (item) => item.lot_name],
     ['Status', (item) => STATUS_LOOKS[item.status].label, 'whole'],
+    ['Fine', (item) => formatMoney(item.fine_cents), 'whole'],
     ['Due', (item) => formatMoney(item.amount_due_cents), 'whole'],
   ];
   const cells = (item) =>

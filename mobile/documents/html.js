@@ -21,14 +21,18 @@ const BASE_STYLE = `
   @page { margin: 4%; }
   * { box-sizing: border-box; }
   body { margin: 0; color: #000; font: 11pt/1.3 Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
+  .centred { margin: 0 auto; text-align: center; }
   h1, h2, p { margin: 0; }
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 0.25em 0; text-align: left; vertical-align: top; }
   tr { break-inside: avoid; }
 `;
 
+/** A PDF's file name, from a document's name. */
+export const pdfName = (name) => `${name.replace(/[^\w -]/g, '_')}.pdf`;
+
 /** A whole document for device/print. `style` must be our own text, since it is not escaped. */
-export function printable({ name, style, body }) {
+export function printable({ name, style, body, centred }) {
   const sheet = new Markup(`<style>${BASE_STYLE}${style}</style>`);
   const page = html`<!doctype html>
     <html lang="en">
@@ -38,9 +42,9 @@ export function printable({ name, style, body }) {
         <title>${name}</title>
         ${sheet}
       </head>
-      <body>
+      <body class="${centred && 'centred'}">
         ${body}
       </body>
     </html>`;
-  return { name, html: page.text };
+  return { name, html: page.text, centred };
 }

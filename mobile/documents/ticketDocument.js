@@ -3,7 +3,7 @@ import { qrDrawing } from './qrCode';
 
 // One column that fills a 3-inch roll, and grows a little on a sheet.
 const STYLE = `
-  body { max-width: 4.8in; margin: 0 auto; text-align: center; font-size: 10pt; }
+  body { max-width: 4.8in; font-size: 10pt; }
   @media (min-width: 5in) { body { font-size: 13pt; } }
   h1 { font-size: 1.25em; }
   h2 { margin-top: 0.4em; font-size: 1em; letter-spacing: 0.08em; text-transform: uppercase; }
@@ -19,6 +19,7 @@ export const ticketDocument = ({ operator, number, lines, portal, link, toEnter 
   printable({
     name: `Ticket ${number}`,
     style: STYLE,
+    centred: true,
     body: html`<h1>${operator}</h1>
       <h2>Parking violation</h2>
       <p class="number">${number}</p>

@@ -1,7 +1,6 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
 import { formatDateTime } from '@lotwarden/rules/time.js';
-
-export const vehicleName = ({ plate, state, no_plate }) => (no_plate ? 'No plate' : `${plate} · ${state}`);
+import { vehicleName } from '../utils/vehicleName';
 
 /** What a ticket says, alike on the screen and on paper. Internal notes and the officer's name are no part of it. */
 export function ticketWords(ticket, operator) {

@@ -1,4 +1,4 @@
-import { formatDate, formatTime } from '@lotwarden/rules/time.js';
+import { dayOf, formatDate, formatDateTime, formatTime } from '@lotwarden/rules/time.js';
 import { useMemo } from 'react';
 import { useTimeZone } from './useTimeZone';
 
@@ -10,7 +10,8 @@ export function useFormat() {
     return {
       time,
       date: (instant) => formatDate(instant, timeZone),
-      day: (instant) => new Date(instant).toLocaleDateString('en-CA', { timeZone }),
+      dateTime: (instant) => formatDateTime(instant, timeZone),
+      day: (instant) => dayOf(instant, timeZone),
       hours: (shift) => `${time(shift.started_at)} – ${shift.ended_at ? time(shift.ended_at) : 'now'}`,
     };
   }, [timeZone]);

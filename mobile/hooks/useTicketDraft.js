@@ -1,15 +1,16 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { askForCamera, recoverPhoto, takePhoto } from '../device/camera';
 import { removePhoto } from '../device/photoFiles';
 import { saveToDisk } from '../store/persistence';
-import { draftChanged } from '../store/tickets/drafts';
+import { draftChanged, selectDrafts } from '../store/tickets/drafts';
 import { DISK_FULL } from '../store/tickets/issue';
 import { useAction } from './useAction';
 
 /** Mirrors the ticket form to disk as it is filled in, and takes its photos. */
 export function useTicketDraft(form, { key, shift, vehicle }) {
   const dispatch = useDispatch();
+  const store = useStore();
   const [cameraDenied, setCameraDenied] = useState(false);
 
   // A copy, because the store freezes what it is given and the form goes on changing its own.
@@ -28,7 +29,11 @@ export function useTicketDraft(form, { key, shift, vehicle }) {
   });
 
   const start = useEffectEvent(() => {
-    recoverPhoto().then(attach, () => {});
+    // With no draft to go back to, a photo left over from a killed app shows some other vehicle.
+    const isResumed = key in selectDrafts(store.getState());
+    recoverPhoto()
+      .then((name) => name && (isResumed ? attach(name) : removePhoto(name)))
+      .catch(() => {});
     return form.subscribe({ formState: { values: true }, callback: keep });
   });
   useEffect(() => start(), []);

@@ -22,7 +22,7 @@ export function useTicketForm({ key, shift, vehicle, types, position }) {
     if (check.blocked) throw new Error(check.blocked);
     if (check.covered && !values.override_reason) {
       setNeedsReason(true);
-      throw new Error(check.covered);
+      throw new Error(`${check.covered} To cite it anyway, give a reason.`);
     }
     if (check.confirm && !(await ask(check.confirm))) return;
     try {

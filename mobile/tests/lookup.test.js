@@ -1,14 +1,10 @@
 import { AccessibilityInfo } from 'react-native';
-import { eventually, phone, seedOperator, withServer } from './support/app';
+import { eventually, phone, withOperator } from './support/app';
 import { feed, inMinutes, startPatrol } from './support/patrol';
 
-const server = withServer();
+const world = withOperator();
 const DAY = 24 * 60;
-let world;
-beforeEach(async () => {
-  world = await seedOperator(server);
-  await world.admin.patch('/operator', { late_fee_cents: 2500 });
-});
+beforeEach(() => world.admin.patch('/operator', { late_fee_cents: 2500 }));
 
 test('a blocked plate reads "Do not cite" and cannot be overridden, though it has paid', async () => {
   await world.manager.post('/block-entries', { plate: 'ABC123', state: 'CA', reason: 'Client vehicle' });
@@ -29,7 +25,7 @@ test('an event that starts after the lookup refuses the ticket by name, and then
   const event = { lot_id: world.lot.id, name: 'Harvest Fair', starts_at: inMinutes(-5), ends_at: inMinutes(60) };
   await world.manager.post('/events', event);
   await saveTicket();
-  await see('Event: Harvest Fair');
+  await see('Do not cite: this lot is hosting Harvest Fair.');
   expect((await world.manager.get('/violations')).items).toEqual([]);
   expect(store.getState().plateResult.server.block).toEqual({ kind: 'event', reason: 'Harvest Fair' });
 });
@@ -46,7 +42,7 @@ test('the alert gives count and total, with one cue and an announcement, and ope
   expect(phone.haptics).toEqual(['warning']);
   const spoken = () => announce.mock.calls.map(([text]) => text).sort();
   await eventually(() => spoken().length >= 2);
-  expect(spoken()).toEqual(['2 open violations, $125.00 due', 'No payment found']);
+  expect(spoken()).toEqual(['2 open violations, $125.00\u00a0due', 'No payment found']);
   await press(/2 open violations/);
   await see(new RegExp(number));
 });
@@ -139,8 +135,28 @@ test('Save stops when the driver has paid since the lookup', async () => {
   await see('No payment found');
   await feed(world, { plate: 'QUICK1' });
   await saveTicket();
-  await see(/^Paid until .*\.$/);
+  await see(/^Paid until .* give a reason\.$/);
   expect((await world.manager.get('/violations')).items).toEqual([]);
+});
+
+test('Save asks about a payment made for another zone since the lookup', async () => {
+  const { see, lookUp, saveTicket } = await startPatrol(world);
+  await lookUp('QUICK2');
+  await see('No payment found');
+  await feed(world, { plate: 'QUICK2', zone: 'B2' });
+  await saveTicket();
+  await see('Paid in zone B2.');
+  expect((await world.manager.get('/violations')).items).toEqual([]);
+});
+
+test("a client's plate under the wrong state is pointed out, and Save does not ask about it again", async () => {
+  await world.manager.post('/block-entries', { plate: 'CLIENT1', state: 'NV', reason: 'Hotel shuttle' });
+  const { see, lookUp, saveTicket } = await startPatrol(world);
+  await lookUp('CLIENT1');
+  await see('Check before citing');
+  await see('Same plate in NV is on the block list');
+  await saveTicket();
+  await see('Ticket issued');
 });
 
 test("a colleague's recent ticket is shown, and a second one is confirmed and flagged", async () => {

@@ -1,14 +1,10 @@
-import { eventually, phone, restartApp, seedOperator, setAirplaneMode, signInAs, withServer } from './support/app';
+import { eventually, phone, restartApp, seedOperator, setAirplaneMode, signInAs, withOperator } from './support/app';
 import { feed, inMinutes, startPatrol } from './support/patrol';
 
-const server = withServer();
+const world = withOperator();
 const DAY = 24 * 60;
 const OFFLINE = 'Offline – partner status unknown';
-let world;
-beforeEach(async () => {
-  world = await seedOperator(server);
-  await world.admin.patch('/operator', { late_fee_cents: 2500 });
-});
+beforeEach(() => world.admin.patch('/operator', { late_fee_cents: 2500 }));
 
 test('offline, a never-seen plate raises the alert, and its lookup is logged once the link is back', async () => {
   await world.cite({ plate: 'NEVER1', issued_at: inMinutes(-31 * DAY) });
@@ -100,7 +96,7 @@ test('a permit seen earlier is a hint offline, and not the answer', async () => 
 
 test("the index outlasts a restart, stays out of AsyncStorage, and is never another operator's", async () => {
   await world.cite({ plate: 'SECRET1', issued_at: inMinutes(-DAY) });
-  const other = await seedOperator(server);
+  const other = await seedOperator(world.server);
   await (await signInAs(world.officer)).dispatch(require('../store/plates').syncPlates());
   expect(JSON.stringify([...phone.storage.values()])).not.toContain('SECRET1');
 

@@ -1,22 +1,12 @@
 import { Linking, Platform } from 'react-native';
-import {
-  eventually,
-  phone,
-  renderApp,
-  restartApp,
-  seedOperator,
-  setAirplaneMode,
-  signInAs,
-  withServer,
-} from './support/app';
+import { eventually, phone, renderApp, restartApp, setAirplaneMode, signInAs, withOperator } from './support/app';
+import { takeShot } from './support/native/pickers';
 import { beginShift, queued, violationsOnServer } from './support/tickets';
 
-const server = withServer();
-let officer, manager, lot, cite;
-beforeEach(async () => ({ officer, manager, lot, cite } = await seedOperator(server)));
+const world = withOperator();
 
 async function onPatrol(beforeStart) {
-  await beginShift(await signInAs(officer), lot, beforeStart);
+  await beginShift(await signInAs(world.officer), world.lot, beforeStart);
   return renderApp();
 }
 
@@ -51,7 +41,7 @@ test('a ticket issued in airplane mode prints at once, then syncs once under a p
 
   setAirplaneMode(false);
   await eventually(() => queued(app.store).length === 0);
-  const violations = await violationsOnServer(manager);
+  const violations = await violationsOnServer(world.manager);
   expect(violations).toMatchObject([{ number: expect.stringMatching(/^V-/), lat: 37.7749, photos: [{}] }]);
   await app.screen.findAllByText(violations[0].number);
   await app.press('Share PDF');
@@ -74,12 +64,12 @@ test('Save needs a photo and room on the disk, but no GPS fix', async () => {
   phone.diskFull = true;
   await app.press('Save ticket');
   await app.screen.findByText(/storage is full/);
-  expect(await violationsOnServer(manager)).toEqual([]);
+  expect(await violationsOnServer(world.manager)).toEqual([]);
 
   phone.diskFull = false;
   await app.press('Save ticket');
   await app.screen.findByText('Ticket issued');
-  expect(await violationsOnServer(manager)).toMatchObject([{ lat: null }]);
+  expect(await violationsOnServer(world.manager)).toMatchObject([{ lat: null }]);
 });
 
 test('an event that begins while the form is open refuses the ticket by name', async () => {
@@ -87,14 +77,38 @@ test('an event that begins while the form is open refuses the ticket by name', a
   await openForm(app);
   await takePhoto(app);
   const [starts_at, ends_at] = [-1, 1].map((hours) => new Date(Date.now() + hours * 3_600_000).toISOString());
-  await manager.post('/events', { lot_id: lot.id, name: 'Harbor Festival', starts_at, ends_at });
+  await world.manager.post('/events', { lot_id: world.lot.id, name: 'Harbor Festival', starts_at, ends_at });
   await app.press('Save ticket');
   await app.screen.findAllByText(/Harbor Festival/);
-  expect(await violationsOnServer(manager)).toEqual([]);
+  expect(await violationsOnServer(world.manager)).toEqual([]);
+});
+
+test('a ticket that is being saved cannot be discarded, so it keeps its photo', async () => {
+  const app = await onPatrol();
+  await openForm(app);
+  await takePhoto(app);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  phone.link = (_, forward) => held.then(forward);
+  await app.press('Save ticket');
+  await app.screen.findByRole('button', { name: 'Save ticket', busy: true });
+  await app.press('Back');
+  expect(app.screen.queryByText('Discard your changes?')).toBeNull();
+  release();
+  await app.screen.findByText('Ticket issued');
+  await eventually(async () => (await violationsOnServer(world.manager))[0].photos.length === 1);
+});
+
+test('a photo left behind by a killed app does not join the ticket of another vehicle', async () => {
+  const app = await onPatrol();
+  phone.camera.pending = { canceled: false, assets: [await takeShot(32, 24)] };
+  await openForm(app);
+  await eventually(() => !phone.camera.pending && ![...phone.files.keys()].some((uri) => /\.jpe?g$/.test(uri)));
+  expect(app.screen.getByText('Photos (0 of 4)')).toBeOnTheScreen();
 });
 
 test('a history printed offline says that it may be incomplete', async () => {
-  const { number } = await cite({ plate: 'ABC123' });
+  const { number } = await world.cite({ plate: 'ABC123' });
   const app = await onPatrol(() => setAirplaneMode(true));
   await lookUp(app, 'ABC123');
   await app.press(/history/i);
@@ -115,5 +129,5 @@ test(`the draft comes back after ${Platform.OS} kills the app behind the camera`
   await screen.findByLabelText('Open photo 1');
   await press('Save ticket');
   await screen.findByText('Ticket issued');
-  expect(await violationsOnServer(manager)).toMatchObject([{ plate: 'ABC123', make: 'Volvo' }]);
+  expect(await violationsOnServer(world.manager)).toMatchObject([{ plate: 'ABC123', make: 'Volvo' }]);
 });

@@ -5,9 +5,10 @@ export const formatCount = (count) => COUNT.format(count);
 /** "1 photo", "2 photos". */
 export const countOf = (count, one, many = `${one}s`) => `${formatCount(count)} ${count === 1 ? one : many}`;
 
-/** "45 min", "1 h 05 min". */
+/** "<1 min", "45 min", "1 h 05 min". */
 export function formatDuration(seconds) {
   const minutes = Math.round(seconds / 60);
+  if (minutes === 0 && seconds > 0) return '<1 min';
   if (minutes < 60) return `${minutes} min`;
   return `${formatCount(Math.floor(minutes / 60))} h ${String(minutes % 60).padStart(2, '0')} min`;
 }

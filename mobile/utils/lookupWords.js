@@ -26,12 +26,19 @@ export function until(instant, { now, operator }) {
 const term = ({ valid_until }, context) => (valid_until ? until(valid_until, context) : 'with no end date');
 const validity = (record, context) => `${record.kind === 'permit' ? 'Valid' : 'Paid'} ${term(record, context)}`;
 
-export const describeBlock = ({ kind, reason }) => `${kind === 'event' ? 'Event' : 'Block list'}: ${reason}`;
+/** How old the phone's own answer is, and what it may lack. */
+export function describeAge({ as_of, partial }, now) {
+  if (!as_of) return 'This phone has no block list or violations yet.';
+  const age = `Blocks and violations were updated ${ago(as_of, now)}.`;
+  return partial ? `${age} The list of violations on this phone is partial, so older ones may be missing.` : age;
+}
+
+const nameBlock = ({ kind, reason }) => `${kind === 'event' ? 'Event' : 'Block list'}: ${reason}`;
 
 export function describeVerdict(judgement, context) {
   switch (judgement.verdict) {
     case 'blocked':
-      return { title: 'Do not cite', detail: describeBlock(judgement.block) };
+      return { title: 'Do not cite', detail: nameBlock(judgement.block) };
     case 'covered':
       if (judgement.kind === 'permit') return { title: 'Permit valid', detail: validity(judgement, context) };
       return { title: judgement.valid_until ? validity(judgement, context) : 'Paid' };
@@ -61,6 +68,8 @@ export function describeCaution(caution, context) {
       const plate = caution.plate === context.plate ? `${caution.plate} (${caution.state})` : caution.plate;
       return { title: `Possibly ${isPermit ? 'permitted' : 'paid'} as ${plate}`, detail: validity(caution, context) };
     }
+    case 'blocked_elsewhere':
+      return { title: `Same plate in ${caution.state} is on the block list`, detail: 'Check the plate’s state' };
     case 'elsewhere':
       return {
         title: `${isPermit ? 'Permit for' : 'Paid in'} zone ${caution.zone}`,
@@ -100,7 +109,7 @@ export function describeCheck(kind, check, context) {
 
 export function describeDebt({ count, total_due_cents }, { operator }) {
   const violations = countOf(count, 'open violation');
-  const due = `${formatMoney(total_due_cents)} due`;
+  const due = `${formatMoney(total_due_cents)}\u00a0due`;
   const isRepeat = count >= (operator?.repeat_offender_count ?? DEFAULT_REPEAT_COUNT);
   return isRepeat ? { title: 'Repeat offender', detail: `${violations} · ${due}` } : { title: violations, detail: due };
 }

@@ -116,3 +116,8 @@ test('mock locations are counted', () => {
   const pings = pingsAlong(eastwards(5));
   assert.equal(analyse(pings.with(2, { ...pings[2], mocked: true })).figures.mocked_pings, 1);
 });
+
+test('the share of the lot is the same in the first seconds of a shift as later', () => {
+  const after = (seconds) => analyse([fix(0, 150, 50)], { seconds, boundary: LOT }).figures.lot_coverage;
+  for (const seconds of [3, 20, 300]) near(after(seconds), (Math.PI * 20 ** 2) / (300 * 100), 0.005);
+});

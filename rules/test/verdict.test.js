@@ -36,6 +36,10 @@ test('only a recent end is a reason to look twice', () => {
   assert.deepEqual(judge(none, expired(4 * 24 * 60)), ['unpaid', 'allowed']);
 });
 
+test('a block on the same plate in another state is a reason to look twice', () => {
+  assert.deepEqual(judge(none, none, { blocked_states: ['NV'] }), ['caution', 'allowed', 'blocked_elsewhere']);
+});
+
 test('near matches, other zones and recent tickets are advice', () => {
   const payment = { ...none, near_matches: [{ plate: 'KTO4RWM' }], elsewhere: { zone: 'B2' } };
   assert.deepEqual(judge(payment, none, { recent_citations: [{}, {}] }), [

@@ -1,5 +1,5 @@
 import { coverLot } from './coverage.js';
-import { figuresOf } from './figures.js';
+import { figuresOfShift } from './figures.js';
 import { byHour } from './hours.js';
 import { belongsTo, inTimeOrder } from './pings.js';
 import { shiftEnd } from './shiftTime.js';
@@ -55,7 +55,7 @@ export function analyseShift({ shift, pings, lookups = [], violations = [], boun
   };
   const trusted = new Set(believed);
   return {
-    figures: figuresOf(tallies),
+    figures: figuresOfShift(tallies, cover),
     tallies,
     hours: byHour({ from, to, legs, active, lookupTimes, violationTimes: timesOf(standing) }, zoneOffsetMs),
     ...describeLegs(legs),

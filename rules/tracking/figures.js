@@ -47,6 +47,12 @@ export function figuresOf({ in_lot_s, mapped_s, covered_s, ...counted }) {
   };
 }
 
+/** In a shift's first minutes, whole seconds are too coarse to hold its coverage, so that comes from the lot's cells. */
+export function figuresOfShift(tallies, { passed_cells, lot_cells }) {
+  const isYoung = tallies.duration_s < SHORTEST_RATED_S;
+  return { ...figuresOf(tallies), ...(isYoung && { lot_coverage: share(passed_cells, lot_cells) }) };
+}
+
 /** A figure, or null when there is too little data for it to mean anything. Screens and exports show this. */
 export function knownFigure(figures, name) {
   const hasNoLocation = figures.pings === 0;

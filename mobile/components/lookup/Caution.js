@@ -4,7 +4,7 @@ import Text from '../Text';
 import MarkedPlate from './MarkedPlate';
 
 export default function Caution({ caution, title, detail, plate }) {
-  const isMistyped = caution.type === 'near_match' && caution.plate !== plate;
+  const isMistyped = caution?.type === 'near_match' && caution.plate !== plate;
   return (
     <View style={styles.caution}>
       <Text variant="strong">{title}</Text>

@@ -31,7 +31,7 @@ export default function ResultActions({ plate, state, judgement }) {
         <Button
           variant="text"
           icon="create-outline"
-          title={reason ? 'Change the override reason' : 'Override with a reason'}
+          title={reason ? 'Change the reason' : 'Override with a reason'}
           onPress={() => setAsking(true)}
         />
       ) : null}

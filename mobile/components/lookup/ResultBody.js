@@ -4,11 +4,10 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { space } from '../../theme';
-import { describeDebt } from '../../utils/lookupWords';
+import { describeAge, describeDebt } from '../../utils/lookupWords';
 import Banner from '../Banner';
 import Button from '../Button';
 import DebtAlert from './DebtAlert';
-import OfflineNotice from './OfflineNotice';
 import StatusCards from './StatusCards';
 import Verdict from './Verdict';
 
@@ -28,12 +27,13 @@ export default function ResultBody({ result, context, onRetry }) {
   const focused = useIsFocused();
   const { plate, state, answer, judgement, failure, server } = result;
   const debt = answer.open_violations.count > 0 && describeDebt(answer.open_violations, context);
+  const unanswered = server ? null : failure;
   useHapticCue(focused && Boolean(debt));
   useAnnouncement(focused && debt && `${debt.title}, ${debt.detail}`);
 
   return (
     <View style={styles.body}>
-      <Verdict judgement={judgement} context={context} spoken={focused} />
+      <Verdict judgement={judgement} context={context} offline={unanswered?.offline && answer} spoken={focused} />
       {debt ? (
         <DebtAlert {...debt} onPress={() => navigation.navigate('History', { plate, state, only_open: true })} />
       ) : null}
@@ -48,8 +48,13 @@ export default function ResultBody({ result, context, onRetry }) {
           }}
         />
       ))}
-      {failure && !server ? (
-        <OfflineNotice failure={failure} answer={answer} now={context.now} onRetry={onRetry} />
+      {unanswered && !unanswered.offline ? (
+        <Banner
+          tone="error"
+          title={failure.message}
+          message={describeAge(answer, context.now)}
+          action={{ title: 'Retry', onPress: onRetry }}
+        />
       ) : null}
       <StatusCards result={result} context={context} />
       <Button

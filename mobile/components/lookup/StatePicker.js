@@ -38,7 +38,7 @@ export default function StatePicker({ value, onChange, error }) {
         <SelectField
           label="State"
           hideLabel
-          placeholder={pills.length > 0 ? 'Other' : 'Choose the state'}
+          placeholder={pills.length > 0 ? 'Other state' : 'Choose the state'}
           options={options}
           value=""
           onChange={(code) => code && onChange(code)}
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   },
   pressed: { backgroundColor: colors.selected },
   chosen: { borderColor: colors.brand, backgroundColor: colors.brand },
-  picker: { flexGrow: 1, flexBasis: 108 },
+  picker: { flexGrow: 1, flexBasis: 140 },
 });

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { colors, radii, shadows, space, tones } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -9,21 +10,22 @@ const TONES = { stop: tones.blocked, good: tones.paid, doubtful: tones.alert };
 export default function StatusCard({ icon, label, look, value, detail }) {
   const { background, color } = TONES[look] ?? PLAIN;
   const quiet = TONES[look] ? color : colors.secondary;
+  const isNarrow = useIsNarrow();
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${[value, detail].filter(Boolean).join(', ')}`}
       aria-busy={look === 'pending'}
-      style={[styles.card, { backgroundColor: background }]}
+      style={[styles.card, isNarrow && styles.narrowCard, { backgroundColor: background }]}
     >
       <View style={styles.heading}>
         {look === 'pending' ? (
-          <ActivityIndicator color={quiet} aria-hidden style={styles.spinner} />
+          <ActivityIndicator color={quiet} size={16} aria-hidden />
         ) : (
           <Icon name={icon} size={16} color={quiet} />
         )}
-        <Text variant="label" color={quiet} style={styles.label}>
+        <Text variant="label" color={quiet} style={[styles.label, isNarrow && styles.narrow]}>
           {label}
         </Text>
       </View>
@@ -42,6 +44,7 @@ export default function StatusCard({ icon, label, look, value, detail }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%', gap: 2, padding: space.md, borderRadius: radii.card, ...shadows.soft },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
-  spinner: { width: 16, height: 16 },
   label: { flex: 1 },
+  narrowCard: { paddingHorizontal: space.sm },
+  narrow: { fontSize: 12 },
 });

@@ -10,6 +10,7 @@ export default function VehicleResult({ plate, state }) {
   const { result, context, askAgain } = usePlateLookup({ plate, state });
   return (
     <Screen
+      saysWhenOffline={!result?.server}
       onRefresh={askAgain}
       action={{ icon: 'refresh', label: 'Check again', onPress: askAgain }}
       footer={<ResultActions plate={plate} state={state} judgement={result?.judgement ?? WAITING} />}

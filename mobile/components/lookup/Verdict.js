@@ -1,7 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radii, shadows, space, tones } from '../../theme';
-import { describeCaution, describeVerdict } from '../../utils/lookupWords';
+import { describeAge, describeCaution, describeVerdict } from '../../utils/lookupWords';
 import Icon from '../Icon';
 import Text from '../Text';
 import Caution from './Caution';
@@ -15,11 +16,14 @@ const LOOKS = {
   checking: { tone: tones.info },
 };
 
-/** The one answer, with its reasons, to be read at arm's length. */
-export default function Verdict({ judgement, context, spoken }) {
+/** The one answer, with its reasons, to be read at arm's length. `offline` is the phone's own answer, if that is all. */
+export default function Verdict({ judgement, context, offline, spoken }) {
   const { tone, icon } = LOOKS[judgement.verdict];
   const { title, detail } = describeVerdict(judgement, context);
-  const cautions = judgement.cautions.map((caution) => ({ caution, ...describeCaution(caution, context) }));
+  const cautions = judgement.cautions
+    .filter(({ type }) => !(offline && type === 'unknown'))
+    .map((caution) => ({ caution, ...describeCaution(caution, context) }));
+  const isNarrow = useIsNarrow();
   useAnnouncement(spoken && judgement.verdict !== 'checking' && title);
 
   return (
@@ -35,7 +39,14 @@ export default function Verdict({ judgement, context, spoken }) {
         )}
       </View>
       <View role="status" style={styles.words}>
-        <Text variant="verdict" color={tone.color} role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="verdict"
+          color={tone.color}
+          role="heading"
+          aria-level={2}
+          maxFontSizeMultiplier={1.4}
+          style={isNarrow && styles.narrow}
+        >
           {title}
         </Text>
         {detail ? (
@@ -46,6 +57,9 @@ export default function Verdict({ judgement, context, spoken }) {
         {cautions.map((props, i) => (
           <Caution key={i} plate={context.plate} {...props} />
         ))}
+        {offline ? (
+          <Caution title="Offline – partner status unknown" detail={describeAge(offline, context.now)} />
+        ) : null}
       </View>
     </View>
   );
@@ -54,6 +68,7 @@ export default function Verdict({ judgement, context, spoken }) {
 const styles = StyleSheet.create({
   panel: { gap: space.sm, padding: space.lg, borderRadius: radii.dialog, ...shadows.soft },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  tag: { flex: 1 },
+  tag: { flex: 1, minWidth: 0 },
+  narrow: { fontSize: 25 },
   words: { gap: space.xs },
 });

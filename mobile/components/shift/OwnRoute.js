@@ -20,10 +20,10 @@ export default function OwnRoute({ route, picker }) {
   const { navigate } = useNavigation();
   const store = useStore();
   const [open, setOpen] = useState(false);
-  // A ticket that is still on the phone opens with no signal, and can be printed again.
+  // A ticket that is still on the phone opens with no signal, and can be printed again while it is open.
   const openViolation = useCallback(
-    ({ id, client_uuid }) =>
-      selectOwnTicket(store.getState(), client_uuid)
+    ({ id, client_uuid, status }) =>
+      status === 'open' && selectOwnTicket(store.getState(), client_uuid)
         ? navigate('TicketPreview', { client_uuid })
         : navigate('ViolationRecord', { id }),
     [navigate, store],

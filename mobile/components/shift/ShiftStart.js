@@ -15,7 +15,7 @@ import ShiftEndNotice from './ShiftEndNotice';
 
 // The app stores require this to be said before the system's own question about background location.
 const WHEN = Platform.select({ web: 'while this page is open', default: 'also while the app is closed or not in use' });
-const DISCLOSURE = `Your location is recorded ${WHEN}, until you end the shift. Your manager sees your position, route and figures. You see the same route and figures under My shift.`;
+const DISCLOSURE = `Your location is recorded ${WHEN}, until you end the shift. You and your manager see the same route and figures.`;
 
 export default function ShiftStart() {
   const dispatch = useDispatch();
@@ -25,7 +25,7 @@ export default function ShiftStart() {
   const chosen = lots.length === 1 ? lots[0] : lots.find(({ id }) => id === (chosenId ?? lastShift?.lot_id));
   const refresh = () => dispatch(refreshReference());
 
-  const { run, error } = useAction(async () => {
+  const { run, error, clearError } = useAction(async () => {
     if (!chosen) throw new Error('Choose your lot first.');
     try {
       await dispatch(startShift(chosen));
@@ -35,6 +35,11 @@ export default function ShiftStart() {
       throw refusal;
     }
   });
+
+  function choose(id) {
+    setChosenId(id);
+    clearError();
+  }
 
   const footer = (
     <>
@@ -49,8 +54,8 @@ export default function ShiftStart() {
         <NoLots />
       ) : (
         <>
-          <LotChoice lots={lots} chosen={chosen} lastLotId={lastShift?.lot_id} onChoose={setChosenId} />
           <Banner icon="navigate-outline" title="Tracked only on shift" message={DISCLOSURE} />
+          <LotChoice lots={lots} chosen={chosen} lastLotId={lastShift?.lot_id} onChoose={choose} />
         </>
       )}
     </Screen>

@@ -3,6 +3,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { selectIsOffline } from '../../store/connection';
 import { selectQueueCounts } from '../../store/outbox/summary';
 import Banner from '../Banner';
+import RefusalNotice from './RefusalNotice';
 
 /** Says when the figures on the phone are ahead of the manager's. `settled` is shown when they are not. */
 export default function SyncNotice({ settled = null }) {
@@ -10,9 +11,7 @@ export default function SyncNotice({ settled = null }) {
   const { waiting, refused } = useSelector(selectQueueCounts, shallowEqual);
   const offline = useSelector(selectIsOffline);
   const action = { title: 'Queue', onPress: () => navigation.navigate('Queue') };
-  if (refused > 0) {
-    return <Banner tone="error" title="Needs attention" message="The server refused something." action={action} />;
-  }
+  if (refused > 0) return <RefusalNotice />;
   if (waiting > 0) {
     const message = 'It is safe on this phone and counted here. Open the app with a signal to send it.';
     return (

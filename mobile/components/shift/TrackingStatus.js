@@ -6,9 +6,9 @@ import { hasRole, selectUser } from '../../store/session';
 import { trackHere } from '../../store/shift/actions';
 import { selectTrackingState } from '../../store/shift/selectors';
 import { askToTrack, mendAccess } from '../../store/shift/steer';
-import { shadows, sizes, space } from '../../theme';
+import { colors, space } from '../../theme';
 import Banner from '../Banner';
-import TrackingChip from './TrackingChip';
+import TrackingLine from './TrackingLine';
 import { TRACKING_BANNERS } from './trackingWords';
 
 const ON_FOOT = ['Patrol', 'MyShift'];
@@ -25,7 +25,7 @@ export default function TrackingStatus() {
   const banner = TRACKING_BANNERS[state];
   const remedy = () => dispatch((REMEDIES[state] ?? mendAccess)(state));
   return (
-    <View style={styles.column}>
+    <View style={styles.strip}>
       {banner ? (
         <Banner
           tone="alert"
@@ -35,20 +35,13 @@ export default function TrackingStatus() {
           style={styles.banner}
         />
       ) : (
-        <TrackingChip state={state} />
+        <TrackingLine state={state} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: sizes.column,
-    alignSelf: 'center',
-    paddingTop: space.sm,
-    paddingHorizontal: space.sm,
-    pointerEvents: 'box-none',
-  },
-  banner: { columnGap: space.sm, paddingHorizontal: space.md, ...shadows.soft },
+  strip: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.hairline },
+  banner: { borderRadius: 0, paddingHorizontal: space.gutter },
 });

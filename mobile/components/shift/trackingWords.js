@@ -4,7 +4,7 @@ const OFF = 'Tracking is off';
 const SETTINGS = 'Settings';
 
 const refused = Platform.select({
-  web: { message: 'Allow location for this site in the browser.', action: 'Retry' },
+  web: { message: 'Allow this site to use your location.', action: 'Retry' },
   default: { message: 'Allow Lotwarden to use your location.', action: SETTINGS },
 });
 const always = Platform.select({ ios: '“Always”', default: '“Allow all the time”' });

@@ -7,18 +7,20 @@ import PhotoGrid, { THUMBNAIL_SIZE } from '../PhotoGrid';
 import SettingsPrompt from '../SettingsPrompt';
 import Text from '../Text';
 
-export default function PhotosField({ value, error, max, camera }) {
+/** `locked` keeps the photos as they are, for a ticket that is being saved with them. */
+export default function PhotosField({ value, error, max, camera, locked }) {
   return (
     <FieldFrame
       label={`Photos (${value.length} of ${max})`}
       hint="Show the plate, and the sign or marking."
       error={error}
     >
-      <PhotoGrid photos={value.map((file) => ({ file }))} onRemove={({ file }) => camera.remove(file)}>
+      <PhotoGrid photos={value.map((file) => ({ file }))} onRemove={locked ? null : ({ file }) => camera.remove(file)}>
         {value.length < max ? (
           <Pressable
             role="button"
             aria-busy={camera.busy}
+            disabled={locked}
             onPress={() => camera.take()}
             style={({ pressed }) => [styles.add, pressed && styles.pressed]}
           >

@@ -2,12 +2,13 @@ import { formatMoney } from '@lotwarden/rules/money.js';
 import { MAX_PHOTOS } from '@lotwarden/rules/schemas/violations.js';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { vehicleName } from '../../documents/ticketWords';
+import { useNow } from '../../hooks/useNow';
 import { useTicketDraft } from '../../hooks/useTicketDraft';
 import { useTicketForm } from '../../hooks/useTicketForm';
 import { useTicketPosition } from '../../hooks/useTicketPosition';
 import { discardDraft } from '../../store/tickets/drafts';
 import { colors } from '../../theme';
+import { vehicleName } from '../../utils/vehicleName';
 import Button from '../Button';
 import Card from '../Card';
 import DetailRow from '../DetailRow';
@@ -16,6 +17,7 @@ import Field from '../form/Field';
 import FormError from '../form/FormError';
 import SelectField from '../form/SelectField';
 import LeaveGuard from '../LeaveGuard';
+import EventNotice from '../lookup/EventNotice';
 import Screen from '../Screen';
 import Text from '../Text';
 import PhotosField from './PhotosField';
@@ -29,10 +31,11 @@ function describePosition(position) {
 
 export default function TicketForm({ draftKey: key, shift, vehicle, types }) {
   const dispatch = useDispatch();
+  const now = useNow();
   const position = useTicketPosition();
   const { form, needsReason, question } = useTicketForm({ key, shift, vehicle, types, position });
   const camera = useTicketDraft(form, { key, shift, vehicle });
-  const { type_id, photos, make, color, notes } = useWatch({ control: form.control });
+  const { type_id, photos, make, color, notes, override_reason } = useWatch({ control: form.control });
   const type = types.find(({ id }) => id === type_id);
   const [firstError] = Object.values(form.formState.errors);
 
@@ -50,9 +53,12 @@ export default function TicketForm({ draftKey: key, shift, vehicle, types }) {
 
   return (
     <Screen footer={footer}>
+      <EventNotice lotId={shift.lot_id} now={now} />
       <Card>
         <Text variant="plate">{vehicleName(vehicle)}</Text>
-        <DetailRow icon="business-outline" label="Lot" value={shift.lot_name} />
+        <Text variant="secondary" numberOfLines={2}>
+          {shift.lot_name}
+        </Text>
         <DetailRow icon="location-outline" label="GPS" value={describePosition(position)} />
         <DetailRow
           icon="cash-outline"
@@ -60,7 +66,15 @@ export default function TicketForm({ draftKey: key, shift, vehicle, types }) {
           value={type ? formatMoney(type.fine_cents) : 'Set by the violation'}
         />
       </Card>
-      {needsReason ? <Field form={form} name="override_reason" label="Reason for citing anyway" multiline /> : null}
+      {needsReason ? (
+        <Field
+          form={form}
+          name="override_reason"
+          label="Reason for citing anyway"
+          autoFocus={!override_reason}
+          multiline
+        />
+      ) : null}
       <Field
         form={form}
         name="type_id"
@@ -73,7 +87,7 @@ export default function TicketForm({ draftKey: key, shift, vehicle, types }) {
           short: label,
         }))}
       />
-      <Field form={form} name="photos" as={PhotosField} max={MAX_PHOTOS} camera={camera} />
+      <Field form={form} name="photos" as={PhotosField} max={MAX_PHOTOS} camera={camera} locked={form.submitting} />
       <Field form={form} name="make" label="Make" as={SuggestedField} suggestions={MAKES} />
       <Field form={form} name="color" label="Color" as={SuggestedField} suggestions={COLORS} />
       <Field
@@ -83,11 +97,15 @@ export default function TicketForm({ draftKey: key, shift, vehicle, types }) {
         hint="Only staff see this. It is not printed or shown to the driver."
         multiline
       />
-      <LeaveGuard dirty={photos.length > 0 || make || color || notes} onLeave={() => dispatch(discardDraft(key))} />
+      <LeaveGuard
+        dirty={photos.length > 0 || make || color || notes}
+        saving={form.submitting}
+        onLeave={() => dispatch(discardDraft(key))}
+      />
       <Dialog visible={Boolean(question)} title="Issue anyway?" onClose={() => question.answer(false)}>
         <Text>{question?.message}</Text>
-        <Button title="Issue anyway" onPress={() => question.answer(true)} />
-        <Button title="Go back" variant="secondary" onPress={() => question.answer(false)} />
+        <Button title="Go back" onPress={() => question.answer(false)} />
+        <Button title="Issue anyway" variant="secondary" onPress={() => question.answer(true)} />
       </Dialog>
     </Screen>
   );

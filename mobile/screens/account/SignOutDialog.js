@@ -1,21 +1,29 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import SwitchField from '../../components/form/SwitchField';
 import { resetAddress } from '../../device/address';
 import { signOut } from '../../store/account';
-import { selectOutboxEntries } from '../../store/outbox';
+import { flushOutbox, selectOutboxEntries } from '../../store/outbox';
+import { endShift } from '../../store/shift/actions';
 import { selectOpenShift } from '../../store/shift/selectors';
+import { settleWithin } from '../../utils/settleWithin';
+
+const LAST_SEND_MS = 4000;
 
 export default function SignOutDialog({ onClose }) {
   const dispatch = useDispatch();
   const onShift = useSelector(selectOpenShift);
   const unsent = useSelector(selectOutboxEntries).length > 0;
+  const [ending, setEnding] = useState(false);
   const warnings = [
-    onShift && 'Your shift stays open, and tracking stops until you sign in again.',
     unsent && 'Some of your work is not sent yet. It stays on this device and goes out when you next sign in here.',
     'You will need a connection to sign in again.',
   ];
 
   async function leave() {
+    if (ending) await dispatch(endShift());
+    await settleWithin(LAST_SEND_MS, dispatch(flushOutbox({ now: true })));
     await dispatch(signOut());
     resetAddress();
   }
@@ -28,6 +36,17 @@ export default function SignOutDialog({ onClose }) {
       confirmTitle="Yes, sign out"
       onConfirm={leave}
       onClose={onClose}
-    />
+    >
+      {onShift ? (
+        <SwitchField
+          label="End my shift too"
+          hint={
+            ending ? 'It ends now.' : 'Your shift stays open, and that time counts in your figures, with no tracking.'
+          }
+          value={ending}
+          onChange={setEnding}
+        />
+      ) : null}
+    </ConfirmDialog>
   );
 }

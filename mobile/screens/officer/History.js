@@ -14,10 +14,10 @@ import StatusChip from '../../components/StatusChip';
 import Text from '../../components/Text';
 import PrintButtons from '../../components/tickets/PrintButtons';
 import { historyDocument, INCOMPLETE } from '../../documents/historyDocument';
-import { vehicleName } from '../../documents/ticketWords';
 import { selectLots, selectOperator, selectTypes } from '../../store/reference/selectors';
 import { useHistoryQuery, withOwnTickets } from '../../store/tickets/history';
 import { selectOwnTickets, shownStatus } from '../../store/tickets/selectors';
+import { vehicleName } from '../../utils/vehicleName';
 
 export default function History({ navigation, route: { params = {} } }) {
   const vehicle = vehicleQuery.safeParse(params).data;

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import EventNotice from '../../components/lookup/EventNotice';
@@ -6,12 +7,14 @@ import RecentLookups from '../../components/lookup/RecentLookups';
 import TodayCounters from '../../components/lookup/TodayCounters';
 import QueueBadge from '../../components/QueueBadge';
 import Screen from '../../components/Screen';
-import EndShiftButton from '../../components/shift/EndShiftButton';
+import RefusalNotice from '../../components/shift/RefusalNotice';
+import ShiftHeading from '../../components/shift/ShiftHeading';
 import ShiftStart from '../../components/shift/ShiftStart';
 import Text from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { selectIndexAsOf } from '../../store/plates/slice';
 import { selectOpenShift } from '../../store/shift/selectors';
+import { space } from '../../theme';
 import { ago } from '../../utils/lookupWords';
 
 export default function Patrol({ navigation }) {
@@ -21,21 +24,27 @@ export default function Patrol({ navigation }) {
   if (!shift) return <ShiftStart />;
 
   return (
-    <Screen title={shift.lot_name} action={<QueueBadge />}>
+    <Screen action={<QueueBadge />}>
+      <ShiftHeading shift={shift} />
       <TodayCounters shift={shift} now={now} />
+      <RefusalNotice />
       <EventNotice lotId={shift.lot_id} now={now} />
       <PlateSearch />
+      <Button
+        title="Vehicle without a plate"
+        variant="text"
+        style={styles.noPlate}
+        icon="car-outline"
+        onPress={() => navigation.navigate('IssueViolation', { no_plate: true })}
+      />
       <RecentLookups now={now} />
       <Text variant="caption">
         {asOf ? `Ready for offline lookups, updated ${ago(asOf, now)}` : 'Not yet ready for offline lookups'}
       </Text>
-      <Button
-        title="Vehicle without a plate"
-        variant="secondary"
-        icon="car-outline"
-        onPress={() => navigation.navigate('IssueViolation', { no_plate: true })}
-      />
-      <EndShiftButton />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  noPlate: { marginVertical: -space.sm },
+});

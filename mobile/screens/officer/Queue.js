@@ -5,10 +5,9 @@ import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import RefusalCard from '../../components/tickets/RefusalCard';
-import { useTimeZone } from '../../hooks/useTimeZone';
+import { useFormat } from '../../hooks/useFormat';
 import { flushOutbox } from '../../store/outbox';
 import { selectQueueLines } from '../../store/outbox/summary';
-import { formatTime } from '@lotwarden/rules/time.js';
 
 const STATES = {
   sending: () => 'Sending…',
@@ -25,7 +24,7 @@ const ALL_SENT = {
 
 export default function Queue() {
   const dispatch = useDispatch();
-  const timeZone = useTimeZone();
+  const format = useFormat();
   const lines = useSelector(selectQueueLines);
   const refused = lines.filter(({ state }) => state === 'refused');
   const waiting = lines.filter(({ state }) => state !== 'refused');
@@ -60,8 +59,8 @@ export default function Queue() {
           icon: line.icon ?? 'cloud-upload-outline',
           tone: line.state === 'failing' ? 'alert' : undefined,
           title: line.label,
-          subtitle: STATES[line.state](line),
-          trailing: formatTime(line.created_at, timeZone),
+          subtitle: [line.detail, STATES[line.state](line)].filter(Boolean).join('\n'),
+          trailing: format.time(line.created_at),
         })}
       />
     </Screen>

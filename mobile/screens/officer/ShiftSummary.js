@@ -35,7 +35,7 @@ export default function ShiftSummary({ navigation, route: { params } }) {
             </Card>
             <ShiftEndNotice shift={shift} />
             <SyncNotice settled={ALL_SENT} />
-            <ShiftFigures figures={figures} />
+            <ShiftFigures figures={figures} onPage />
             <Button
               variant="secondary"
               icon="map-outline"

@@ -12,11 +12,13 @@ import QrCode from '../../components/tickets/QrCode';
 import { ticketDocument } from '../../documents/ticketDocument';
 import { ticketWords } from '../../documents/ticketWords';
 import { selectOperator } from '../../store/reference/selectors';
+import { ticketKind } from '../../store/tickets/kinds';
 import { selectOwnTicket } from '../../store/tickets/selectors';
 import { colors, space } from '../../theme';
 
 function standingOf({ refused, synced }) {
-  if (refused) return { tone: 'error', title: 'Refused by the server', message: refused.message };
+  if (refused)
+    return { tone: 'error', title: 'Refused by the server', message: `${refused.message} ${ticketKind.refusalAdvice}` };
   if (synced) return { tone: 'paid', title: 'Ticket issued' };
   const message = 'Print it now. It is sent by itself, and this number will always find it.';
   return { icon: 'cloud-upload-outline', title: 'Saved on this phone', message };

@@ -19,7 +19,13 @@ function countByState(violations) {
 export function answerFromIndex(vehicle, { blocks, violations, partial, as_of, events, cached }, now) {
   const entries = blocks.filter(({ state }) => state === vehicle.state);
   const own = violations.filter(({ state }) => state === vehicle.state);
+  // The state is preselected, so it is the likeliest slip, and it would hide a client's block.
+  const elsewhere = blocks.filter(
+    (entry) => entry.state !== vehicle.state && blockAt({ entries: [entry], events: [] }, now),
+  );
+  const blocked_states = [...new Set(elsewhere.map(({ state }) => state))];
   const answer = {
+    blocked_states,
     block: blockAt({ entries, events: events.filter(({ lot_id }) => lot_id === vehicle.lot_id) }, now),
     open_violations: { count: own.length, total_due_cents: sumDue(own, now) },
     other_states: countByState(violations.filter(({ state }) => state !== vehicle.state)),
@@ -31,7 +37,7 @@ export function answerFromIndex(vehicle, { blocks, violations, partial, as_of, e
   if (!isNewer && !(cached && partial)) return answer;
   // The cached block has no end date, so it counts only where the phone's own list has not heard of it.
   const isNewBlock = isNewer && entries.length === 0 && cached.block?.kind === 'plate';
-  return { ...cached, block: answer.block ?? (isNewBlock ? cached.block : null) };
+  return { ...cached, blocked_states, block: answer.block ?? (isNewBlock ? cached.block : null) };
 }
 
 /** This phone's tickets for the vehicle that `answer` cannot know of. `known` are violations that it does count. */
@@ -56,6 +62,7 @@ export function bestAnswer({ phone, server, ...vehicle }, { tickets, officerId }
   const { count, total_due_cents } = answer.open_violations;
   return {
     ...answer,
+    blocked_states: phone?.blocked_states,
     open_violations: { count: count + missing.length, total_due_cents: total_due_cents + sumDue(missing, now) },
     recent_citations: [...answer.recent_citations, ...missing.map((ticket) => ({ ...ticket, officer_id: officerId }))]
       .filter(({ issued_at }) => now - Date.parse(issued_at) <= DUPLICATE_WINDOW)

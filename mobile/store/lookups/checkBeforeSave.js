@@ -1,10 +1,11 @@
+import { describeBlock } from '@lotwarden/rules/blocks.js';
 import { CHECK_KINDS, judgePlate } from '@lotwarden/rules/verdict.js';
 import { serverNow } from '../../api/clock';
 import { describeCaution, describeVerdict } from '../../utils/lookupWords';
 import { selectIsOffline } from '../connection';
 import { bestAnswer } from './answers';
 import { partnerAnswered, phoneAnswered, serverAnswered } from './resultSlice';
-import { selectLookup, selectSurroundings } from './selectors';
+import { selectLookup, selectPlateResult, selectSurroundings } from './selectors';
 import { askPartner, askPhone, askServer, UNAVAILABLE } from './sources';
 
 const askEveryone = (vehicle) => async (dispatch, getState) => {
@@ -27,8 +28,15 @@ const showOnResult =
     for (const kind of CHECK_KINDS) dispatch(partnerAnswered({ id, kind, check: checks[kind] }));
   };
 
-const platesHintedBy = (checks = {}) =>
-  Object.values(checks).flatMap(({ near_matches = [] }) => near_matches.map(({ plate }) => plate));
+const gistOf = ({ type, kind, plate, state, zone }) => [type, kind, plate, state, zone].join();
+
+/** A second ticket is always asked about. Other doubts are if they are news, but a missing signal alone is not. */
+function doubtsAmong(cautions, seen = []) {
+  const known = new Set(seen.map(gistOf));
+  return cautions.filter(
+    (caution) => caution.type === 'cited' || (caution.type !== 'unknown' && !known.has(gistOf(caution))),
+  );
+}
 
 /**
  * Asks again at Save, as the driver may have paid while the officer took photos. It never rejects, and gives
@@ -38,7 +46,7 @@ export const checkBeforeSave =
   ({ plate, state, lot_id, no_plate }) =>
   async (dispatch, getState) => {
     const vehicle = { plate: no_plate ? '' : plate, state, lot_id };
-    const shown = selectLookup(getState());
+    const shown = selectPlateResult(getState(), serverNow());
     const earlier = shown?.plate === vehicle.plate && shown.state === state ? shown : null;
     const fresh = await dispatch(askEveryone(vehicle));
     if (earlier) dispatch(showOnResult(earlier.id, fresh));
@@ -49,7 +57,8 @@ export const checkBeforeSave =
     const latest = selectLookup(getState());
     const judgement = judgePlate(
       {
-        block: answer.block,
+        ...answer,
+        remembered: fresh.phone.remembered,
         // The result on screen keeps an earlier answer where this one is unavailable.
         checks: earlier && latest?.id === earlier.id ? latest.checks : fresh.checks,
         recent_citations: answer.recent_citations.filter((citation) => citation.lot_id === lot_id),
@@ -57,13 +66,10 @@ export const checkBeforeSave =
       now,
     );
 
-    const seen = platesHintedBy(earlier?.checks);
-    const toConfirm = judgement.cautions.filter(
-      (caution) => caution.type === 'cited' || (caution.type === 'near_match' && !seen.includes(caution.plate)),
-    );
-    const { title, detail } = describeVerdict(judgement, surroundings);
+    const toConfirm = doubtsAmong(judgement.cautions, earlier?.judgement.cautions);
+    const { title } = describeVerdict(judgement, surroundings);
     return {
-      blocked: judgement.verdict === 'blocked' ? detail : null,
+      blocked: judgement.verdict === 'blocked' ? describeBlock(judgement.block) : null,
       covered: judgement.verdict === 'covered' ? `${title}.` : null,
       confirm: toConfirm.map((caution) => `${describeCaution(caution, surroundings).title}.`).join(' ') || null,
     };

@@ -13,7 +13,7 @@ export { selectOutboxEntries };
  *   kind              the name stored with each entry
  *   order             lower goes first
  *   send              (payload, {request, dispatch, getState}). It must be safe to repeat. With `batch`, it gets a list
- *   label             (payload) => its name in the queue
+ *   label, detail     (payload) => its name in the queue, and a second line
  *   provides, needs   (payload) => a key, and a list of keys. An entry waits while one that provides a need is unsent
  *   batch             {by(payload), max, size?(payload)}: entries with the same `by` share a request
  *   quiet             routine traffic, which the badge counts only when it is stuck

@@ -22,6 +22,7 @@ export const selectQueueLines = createSelector([selectOutbox], (outbox) => {
       lines.set(id, {
         id,
         label: kind?.label(entry.payload) ?? 'Saved by a newer version of the app',
+        detail: kind?.detail?.(entry.payload),
         icon: kind?.icon,
         advice: kind?.refusalAdvice,
         quiet: Boolean(kind?.quiet),

@@ -27,13 +27,12 @@ async function post(ticket, request) {
   return { violation: await request('/violations', { body: { ...ticket, offline: true } }) };
 }
 
-const vehicleOf = ({ plate, no_plate }) => (no_plate ? 'no plate' : plate);
-
 export const ticketKind = {
   kind: 'ticket',
   order: 20,
   icon: 'receipt-outline',
-  label: ({ request }) => `Ticket for ${vehicleOf(request)}\n${request.temp_number}`,
+  label: ({ request }) => (request.no_plate ? 'Ticket without a plate' : `Ticket for ${request.plate}`),
+  detail: ({ request }) => request.temp_number,
   refusalAdvice: 'This ticket does not count. Take it off the vehicle if you can.',
   provides: ({ request }) => `ticket:${request.client_uuid}`,
   needs: ({ request }) => [`shift:${request.shift_id}`],

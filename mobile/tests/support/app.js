@@ -1,8 +1,9 @@
 import path from 'node:path';
+import { seedOperator } from '../../../e2e/support/seed';
 import { spawnServer } from '../../../e2e/support/serverProcess';
 import { phone, wipePhone } from './phone';
 
-export { apiClient, LOT_CENTRE, PASSWORD, seedOperator } from '../../../e2e/support/seed';
+export { LOT_CENTRE, seedOperator } from '../../../e2e/support/seed';
 export { eventually } from '../../../e2e/support/serverProcess';
 export { phone, setAirplaneMode } from './phone';
 
@@ -28,6 +29,13 @@ export function withServer(settings) {
     appStore().store.dispatch(require('../../store/connection').connectionRestored());
   });
   return server;
+}
+
+/** As `withServer`, and each test finds a new operator in what this returns, beside the `server`. */
+export function withOperator() {
+  const world = { server: withServer() };
+  beforeEach(async () => Object.assign(world, await seedOperator(world.server)));
+  return world;
 }
 
 /** Signs in without any screen, and returns the store. */
