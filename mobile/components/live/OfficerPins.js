@@ -3,13 +3,17 @@ import { gather, placeInView, useMapView } from '../map/gather';
 import GroupPin from './GroupPin';
 import OfficerPin from './OfficerPin';
 
-/** A few are told apart until one pin would hide another's initials. A crowd gets more room, and so fewer pins. */
-const ROOM = { few: { width: 32, height: 32 }, many: { width: 76, height: 76 } };
-const CROWD = 60;
+/** A few are told apart until one pin would hide another's initials. More in view get more room, and so fewer pins. */
+const ROOMS = [
+  { upTo: 12, width: 32, height: 32 },
+  { upTo: 60, width: 48, height: 64 },
+  { upTo: Infinity, width: 76, height: 76 },
+];
 
 export default function OfficerPins({ officers, onOfficerPress, onGroupPress }) {
   const placed = placeInView(officers, (officer) => officer.position, useMapView());
-  const groups = gather(placed, placed.length > CROWD ? ROOM.many : ROOM.few);
+  const room = ROOMS.find(({ upTo }) => placed.length <= upTo);
+  const groups = gather(placed, room);
 
   // A group's pin is redrawn only when its looks change, so its members are looked up when it is pressed.
   const pressGroup = useSteadyCallback((id) =>

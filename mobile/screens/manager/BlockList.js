@@ -3,6 +3,7 @@ import { BLOCK_LIST_IMPORT } from '../../components/office/imports/importable';
 import BlockDialog from '../../components/office/lists/BlockDialog';
 import PeriodChip from '../../components/office/lists/PeriodChip';
 import PlateListScreen from '../../components/office/lists/PlateListScreen';
+import Text from '../../components/Text';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { useBlockEntriesInfiniteQuery, useRemoveBlockEntryMutation } from '../../store/office/lists';
 import { vehicleName } from '../../utils/vehicleName';
@@ -13,6 +14,8 @@ const EMPTY = {
   message: 'Add or import the vehicles that must never be cited, such as your clients’.',
 };
 
+// A table cuts plain text short, and a row here opens nothing that would show the rest.
+const wholeReason = (entry) => <Text variant="secondary">{entry.reason}</Text>;
 const standing = (entry) => <PeriodChip until={entry.expires_at} />;
 
 export default function BlockList({ route }) {
@@ -28,7 +31,7 @@ export default function BlockList({ route }) {
       search={q}
       columns={[
         { title: 'Plate', flex: 1.2, render: vehicleName },
-        { title: 'Reason', flex: 2.5, render: (entry) => entry.reason },
+        { title: 'Reason', flex: 2.5, render: wholeReason },
         { title: 'Until', flex: 1.4, render: (entry) => until(entry) ?? 'No end' },
         { title: 'Status', render: standing },
       ]}
