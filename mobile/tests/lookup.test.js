@@ -151,7 +151,11 @@ test('Save asks about a payment made for another zone since the lookup', async (
 
 test("a client's plate under the wrong state is pointed out, and Save does not ask about it again", async () => {
   await world.manager.post('/block-entries', { plate: 'CLIENT1', state: 'NV', reason: 'Hotel shuttle' });
-  const { see, lookUp, saveTicket } = await startPatrol(world);
+  const { see, lookUp, saveTicket, press, nextPlate } = await startPatrol(world);
+  await lookUp('CLIENT1');
+  await press('Look up in NV');
+  await see('Do not cite');
+  await nextPlate();
   await lookUp('CLIENT1');
   await see('Check before citing');
   await see('Same plate in NV is on the block list');

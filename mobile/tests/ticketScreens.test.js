@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { Linking, Platform } from 'react-native';
 import { eventually, phone, renderApp, restartApp, setAirplaneMode, signInAs, withOperator } from './support/app';
 import { takeShot } from './support/native/pickers';
-import { beginShift, queued, violationsOnServer } from './support/tickets';
+import { beginShift, queued, saveTicket, violationsOnServer } from './support/tickets';
 
 const world = withOperator();
 
@@ -105,6 +106,18 @@ test('a photo left behind by a killed app does not join the ticket of another ve
   await openForm(app);
   await eventually(() => !phone.camera.pending && ![...phone.files.keys()].some((uri) => /\.jpe?g$/.test(uri)));
   expect(app.screen.getByText('Photos (0 of 4)')).toBeOnTheScreen();
+});
+
+test('Patrol counts the tickets that this shift got on another phone, and its own once', async () => {
+  const { officer, lot, type } = world;
+  const store = await signInAs(officer);
+  await beginShift(store, lot);
+  await saveTicket(store, { plate: 'HERE1', type });
+  const [{ id: shift_id }] = (await officer.get('/shifts')).items;
+  const ticket = { client_uuid: randomUUID(), shift_id, lot_id: lot.id, type_id: type.id };
+  await officer.post('/violations', { ...ticket, plate: 'THERE1', state: 'CA' });
+  const { screen } = await renderApp();
+  expect(await screen.findByLabelText('This shift: 2')).toBeOnTheScreen();
 });
 
 test('a history printed offline says that it may be incomplete', async () => {

@@ -1,7 +1,16 @@
 import fc from 'fast-check';
-import { eventually, phone, restartApp, seedOperator, setAirplaneMode, signInAs, withServer } from './support/app';
+import {
+  eventually,
+  phone,
+  restartApp,
+  seedOperator,
+  setAirplaneMode,
+  signInAs,
+  withServer,
+  flush,
+} from './support/app';
 import { never } from './support/phone';
-import { beginShift, flush, queued, saveTicket, violationsOnServer } from './support/tickets';
+import { beginShift, queued, saveTicket, violationsOnServer } from './support/tickets';
 
 const server = withServer();
 let officer, manager, lot, type, addUser;
@@ -53,16 +62,16 @@ test('200 tickets through a bad link and restarts reach the server exactly once,
       // Dies just after the server has stored something, and before the phone has heard so.
       setAirplaneMode(true);
       made.set(await saveTicket(store, { plate: `T${count}`, type, photoCount }), photoCount);
-      await flush(store);
+      await flush();
       setAirplaneMode(false);
       const death = new Promise((resolve) => (killOnce = () => resolve(true)));
-      while (!(await Promise.race([death, flush(store)])));
+      while (!(await Promise.race([death, flush()])));
       killOnce = null;
       store = await restartApp();
     } else made.set(await saveTicket(store, { plate: `T${count}`, type, photoCount }), photoCount);
-    if (count % 7 === 0) await flush(store);
+    if (count % 7 === 0) await flush();
   }
-  for (let turn = 0; queued(store).length > 0 && turn < 2000; turn += 1) await flush(store);
+  for (let turn = 0; queued(store).length > 0 && turn < 2000; turn += 1) await flush();
 
   const violations = await violationsOnServer(manager);
   expect(violations).toHaveLength(200);
@@ -78,12 +87,12 @@ test('a refused ticket and a failing one hold up nothing, and the refused one st
   await manager.post('/block-entries', { plate: 'BLOCKED', state: 'CA', reason: 'Client vehicle' });
   phone.link = ({ body }, forward) => (String(body).includes('FAILING') ? failure(500) : forward());
   setAirplaneMode(false);
-  await flush(store);
+  await flush();
   expect(await violationsOnServer(manager)).toMatchObject([{ plate: 'SOUND', photos: [{}] }]);
 
   phone.link = null;
   store = await restartApp();
-  await flush(store);
+  await flush();
   expect(await violationsOnServer(manager)).toHaveLength(2);
   expect(queued(store)).toMatchObject([{ refused: { message: expect.stringContaining('Client vehicle') } }]);
 
@@ -98,10 +107,12 @@ test('the queue outlasts a sign-out and goes out only as its author', async () =
   await store.dispatch(require('../store/account').signOut());
   setAirplaneMode(false);
 
-  await flush(await signInAs(colleague));
+  await signInAs(colleague);
+  await flush();
   expect([queued(store), await violationsOnServer(manager)]).toEqual([[], []]);
 
-  await flush(await signInAs(officer));
+  await signInAs(officer);
+  await flush();
   expect(await violationsOnServer(manager)).toMatchObject([{ plate: 'MINE', officer_id: officer.id, photos: [{}] }]);
 });
 
@@ -113,7 +124,7 @@ test('a refusal stops a ticket while its officer waits, but a slow one cannot un
     records: [{ kind: 'permit', ref: '1', plate: 'PAID', valid_from, valid_until: null }],
   });
   await expect(saveTicket(store, { plate: 'PAID', type })).rejects.toMatchObject({ code: 'override_required' });
-  await flush(store);
+  await flush();
   expect([queued(store), await violationsOnServer(manager)]).toEqual([[], []]);
 
   let release;

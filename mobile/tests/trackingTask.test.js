@@ -1,6 +1,6 @@
-import { eventually, phone, restartApp, setAirplaneMode, signInAs, withServer } from './support/app';
+import { eventually, phone, restartApp, setAirplaneMode, signInAs, withServer, flush } from './support/app';
 import { deliverLocationError, deliverLocations } from './support/native/location';
-import { appState, fixAt, flush, MINUTE, onShift, run, walk } from './support/tracking';
+import { appState, fixAt, MINUTE, onShift, run, walk } from './support/tracking';
 
 // No test here mounts React: the task runs as it does when the system wakes the app for it.
 const server = withServer();

@@ -28,6 +28,14 @@ export default function ResultBody({ result, context, onRetry }) {
   const { plate, state, answer, judgement, failure, server } = result;
   const debt = answer.open_violations.count > 0 && describeDebt(answer.open_violations, context);
   const unanswered = server ? null : failure;
+  const lookUpIn = (other) => ({
+    title: `Look up in ${other}`,
+    onPress: () => navigation.replace('PlateResult', { plate, state: other }),
+  });
+  const blockedIn = judgement.cautions.filter(
+    (caution) =>
+      caution.type === 'blocked_elsewhere' && !answer.other_states.some((other) => other.state === caution.state),
+  );
   useHapticCue(focused && Boolean(debt));
   useAnnouncement(focused && debt && `${debt.title}, ${debt.detail}`);
 
@@ -37,15 +45,15 @@ export default function ResultBody({ result, context, onRetry }) {
       {debt ? (
         <DebtAlert {...debt} onPress={() => navigation.navigate('History', { plate, state, only_open: true })} />
       ) : null}
+      {blockedIn.map((caution) => (
+        <Button key={caution.state} variant="secondary" icon="swap-horizontal" {...lookUpIn(caution.state)} />
+      ))}
       {answer.other_states.map((other) => (
         <Banner
           key={other.state}
           icon="swap-horizontal"
           title={`Same plate in ${other.state} has ${other.count} open`}
-          action={{
-            title: `Look up in ${other.state}`,
-            onPress: () => navigation.replace('PlateResult', { plate, state: other.state }),
-          }}
+          action={lookUpIn(other.state)}
         />
       ))}
       {unanswered && !unanswered.offline ? (

@@ -1,8 +1,6 @@
 import { vehicleName } from '../../utils/vehicleName';
 import { hasPlace } from './routeShape';
 
-export { vehicleName as vehicleOf };
-
 /** The ListRow of a violation, under the number that its pin has. */
 export const violationRowOf = ({ violation, order }) => ({
   initials: String(order),

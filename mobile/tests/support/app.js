@@ -45,6 +45,9 @@ export async function signInAs({ email, password }) {
   return store;
 }
 
+/** Sends all that waits in the running app's outbox. */
+export const flush = () => appStore().store.dispatch(require('../../store/outbox').flushOutbox({ now: true }));
+
 /** Mounts the whole app, signed in as `user` if one is given. Returns the store and Testing Library's tools. */
 export async function renderApp(user) {
   if (user) await signInAs(user);

@@ -19,8 +19,6 @@ export async function saveTicket(store, { plate, type, photoCount = 1 }) {
   return store.dispatch(require('../../store/tickets/issue').issueTicket(form));
 }
 
-export const flush = (store) => store.dispatch(require('../../store/outbox').flushOutbox({ now: true }));
-
 export const queued = (store) => store.getState().outbox.entries;
 
 /** The operator's violations in full, newest first. */

@@ -19,8 +19,6 @@ export const run = (name, ...args) => {
   return require('../../store').store.dispatch(thunks[name](...args));
 };
 export const appState = () => require('../../store').store.getState();
-export const flush = () =>
-  require('../../store').store.dispatch(require('../../store/outbox').flushOutbox({ now: true }));
 
 /** A freshly started app with no screen, which records a shift that began `age` ago. */
 export async function onShift(server, age = 60 * MINUTE) {
