@@ -1,14 +1,14 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { Kysely } from 'kysely';
-import { postgresDialect, postgresPool } from './postgres.js';
+import { openPostgres } from './postgres.js';
 import { sqliteDialect } from './sqlite.js';
 
 /** On both engines instants are ISO strings, flags are booleans, JSON is parsed and counts are numbers. */
 export function openDatabase({ DATABASE_URL, DATA_DIR }, { readonly = false } = {}) {
   if (DATABASE_URL?.startsWith('postgres')) {
-    const pool = postgresPool(DATABASE_URL);
-    return { engine: 'postgres', pool, db: new Kysely({ dialect: postgresDialect(pool) }) };
+    const { pool, dialect } = openPostgres(DATABASE_URL);
+    return { engine: 'postgres', pool, db: new Kysely({ dialect }) };
   }
   fs.mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
   const file = DATABASE_URL ?? path.join(DATA_DIR, 'lotwarden.sqlite');

@@ -2,7 +2,7 @@ import { toInstant } from '#rules/time.js';
 import { isOutsideLot } from '#rules/tracking/coverage.js';
 import { freshnessOf } from '#rules/tracking/freshness.js';
 import { MAX_SHIFT_MS } from '#rules/tracking/shiftTime.js';
-import { inTurns } from '../../inTurns.js';
+import { inTurns } from '../../turns.js';
 import { presentShift } from '../shifts/index.js';
 import { lotsAmong, openShifts, withNewestPing } from './queries.js';
 

@@ -1,6 +1,6 @@
 // The latest answer for each vehicle and kind, kept as evidence. No check is ever answered from it.
 import { DAY, toInstant } from '#rules/time.js';
-import { inTurns } from '../../inTurns.js';
+import { inTurns } from '../../turns.js';
 import { perContext } from '../../perContext.js';
 
 const KEPT_FOR = 30 * DAY;

@@ -6,8 +6,10 @@ import { pageOf } from '../../db/paging.js';
 import { withPlateLike } from '../../db/plateSearch.js';
 import { nextRevision } from '../../db/revisions.js';
 import { notFound } from '../../http/errors.js';
+import { inTurns } from '../../turns.js';
 import { flagPaidAtIssue } from '../violations/index.js';
 
+const FED_A_COMMIT = 50;
 const TERMS = ['plate', 'state', 'zone', 'valid_from', 'valid_until'];
 const FIELDS = ['id', 'kind', 'ref', ...TERMS, 'created_at'];
 const REPLACED = [...TERMS, 'ends_at', 'head', 'tail'];
@@ -46,6 +48,14 @@ export async function storeRecords(outer, records) {
     await flagPaidAtIssue(scope, stored);
     return stored;
   });
+}
+
+/** A call that is cut short is not acknowledged, and sending it again stores the rest. */
+export async function takeFeed(scope, records) {
+  const ids = new Set();
+  for await (const some of inTurns(records, FED_A_COMMIT))
+    for (const { id } of await storeRecords(scope, some)) ids.add(id);
+  return { stored: ids.size };
 }
 
 /** A remote partner's answer to a lookup may cover an earlier ticket. Most vehicles have none, and take no lock. */

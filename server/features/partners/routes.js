@@ -5,7 +5,7 @@ import { bearerOf, signedIn } from '../../http/guard.js';
 import { created, route } from '../../http/route.js';
 import { operatorIdByFeedKey } from '../operators/index.js';
 import { checkVehicle } from './checks.js';
-import { listPermits, removePermit, storeRecords } from './records.js';
+import { listPermits, removePermit, storeRecords, takeFeed } from './records.js';
 
 const managerOrFeedKey = {
   name: 'manager or feed key',
@@ -28,7 +28,7 @@ export const routes = [
   route(
     'POST /partner/records',
     { who: managerOrFeedKey, summary: 'Feed payments and permits', body: feedRequest },
-    async ({ scope, body }) => ({ stored: (await storeRecords(scope, body.records)).length }),
+    ({ scope, body }) => takeFeed(scope, body.records),
   ),
   route(
     'GET /partner/permits',

@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { giveWay } from '../../turns.js';
 import { REFRESH_BUDGET_MS, matching, refreshFigures, shiftsWithFigures, staleOnly } from '../shifts/index.js';
 import { startReport } from './report.js';
 
-const SHIFTS_A_READ = 100;
+const SHIFTS_A_READ = 50;
 const MOST_REFRESHED = 500;
 
 /**
@@ -27,7 +27,7 @@ async function refreshWhatFits(scope, filter) {
 /** The shifts that match, oldest first, with their stored figures. Other requests are served between pages. */
 export async function* shiftsOfReport(scope, filter) {
   await refreshWhatFits(scope, filter);
-  for (let last; ; await nextTurn()) {
+  for (let last; ; await giveWay()) {
     const page = await matching(shiftsWithFigures(scope), {
       ...filter,
       from: last ? null : filter.from,

@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { tzOffset } from '@date-fns/tz';
 import { toInstant } from '#rules/time.js';
+import { giveWay } from '../../turns.js';
 import { analyse } from './analyst.js';
 import { findForAnalysis, listViolations, saveFigures } from './figureQueries.js';
 import { listLookups, pingsAfter } from './recordQueries.js';
@@ -19,7 +19,7 @@ async function readPings(scope, shift_id) {
     const page = await scope.run(pingsAfter, { shift_id, after, limit: PINGS_A_READ });
     pings.push(...page);
     if (page.length < PINGS_A_READ) return pings;
-    await nextTurn();
+    await giveWay();
   }
 }
 

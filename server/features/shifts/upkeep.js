@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { DAY, MINUTE, toInstant } from '#rules/time.js';
 import { MAX_SHIFT_MS } from '#rules/tracking/shiftTime.js';
 import { scopeFor } from '../../db/scope.js';
+import { giveWay } from '../../turns.js';
 import { joinFigures, staleOnly } from './figureQueries.js';
 import { closeShift } from './lifecycle.js';
 import { deleteRecords } from './recordQueries.js';
@@ -21,7 +21,7 @@ async function endForgottenShifts(context) {
     .execute();
   for (const { operator_id, id } of forgotten) {
     await scopeFor(context, operator_id).transaction((scope) => closeShift(scope, id, scope.now(), 'time_limit'));
-    await nextTurn();
+    await giveWay();
   }
 }
 
@@ -69,7 +69,7 @@ async function pruneOldRecords(context) {
       .execute();
     for (const shift of old) {
       await outer.transaction((scope) => prune(scope, shift.id));
-      await nextTurn();
+      await giveWay();
     }
   }
 }

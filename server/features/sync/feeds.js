@@ -1,6 +1,6 @@
 // What the phone's plate index is filled from. Cursors are objects here; the routes make them text.
 import { DAY, toInstant } from '#rules/time.js';
-import { inTurns } from '../../inTurns.js';
+import { inTurns } from '../../turns.js';
 import { blocksOf, changedRows, latestRevision, newestOwedRows, owedViolationsOf } from './queries.js';
 
 // Long enough for a phone to recognise a ticket of its own whose reply it never got.

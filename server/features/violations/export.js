@@ -1,10 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { csvLines, csvStart } from '../../http/csv.js';
+import { giveWay } from '../../turns.js';
 import { listViolations } from './list.js';
 
 // Small pages keep officers' lookups from waiting behind an export.
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 
 const READ = sql.raw(`id, number, temp_number, issued_at, status, plate, state, type_label, fine_cents, late_fee_cents,
   late_fee_at, paid_cents, due_at, make, color, flags, override_reason, notes`);
@@ -35,6 +35,6 @@ export async function* exportViolations(scope, filters) {
     const page = await listViolations(scope, { ...filters, limit: PAGE_SIZE, cursor }, READ);
     if (page.items.length > 0) yield csvLines(page.items.map((violation) => CELLS.map((cellOf) => cellOf(violation))));
     cursor = page.next_cursor;
-    await nextTurn();
+    await giveWay();
   } while (cursor);
 }

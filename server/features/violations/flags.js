@@ -41,10 +41,11 @@ export async function flagPaidAtIssue(scope, rights) {
       'partner_zone_code as zone',
     ])
     .where('plate', 'in', [...new Set(rights.map((right) => right.plate))])
+    .where('issued_at', '>=', earliest)
     .execute();
   const asSystem = scopeFor(scope.context, scope.operatorId, undefined, scope.db);
   for (const ticket of candidates) {
-    if (ticket.issued_at < earliest || ticket.override_reason || isSettled(ticket)) continue;
+    if (ticket.override_reason || isSettled(ticket)) continue;
     if (!rights.some((right) => covers(right, ticket, ticket, Date.parse(ticket.issued_at)))) continue;
     await changeViolation(asSystem, ticket.id, (violation) =>
       isSettled(violation)
