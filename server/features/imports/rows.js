@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
+import { giveWay } from '../../turns.js';
 import { ImportProblem } from './ImportProblem.js';
 
 const SLICE_BYTES = 16 * 1024;
@@ -69,6 +69,6 @@ export async function* rowBatches({ bytes, encoding = 'utf-8' }, delimiter) {
       throw new ImportProblem(`The row that starts on line ${line} never ends. Look for a quotation mark left open.`);
     }
     if (line > MAX_LINES) throw new ImportProblem('The file has over a million lines. Import it in parts.');
-    await nextTurn();
+    await giveWay();
   }
 }

@@ -1,10 +1,10 @@
 // One transaction for a large file would hold up every ticket being saved. So its records are set aside in batches, and
 // one small write accepts them all. Before that write nothing is imported; after it, any server can store the rest.
 import { randomUUID } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND, toInstant } from '#rules/time.js';
 import { nextRevision } from '../../db/revisions.js';
 import { scopeFor } from '../../db/scope.js';
+import { giveWay } from '../../turns.js';
 import { addBlockEntries } from '../blocks/index.js';
 import { storeRecords } from '../partners/index.js';
 
@@ -32,7 +32,7 @@ async function stage(scope, kind, slices) {
   let position = 0;
   for await (const records of inPlateOrder(slices)) {
     await scope.insertInto('import_batches', { import_id: id, position: position++, records }).execute();
-    await nextTurn();
+    await giveWay();
   }
   await scope.change('imports', id, { accepted_at: toInstant(scope.now()) }, 'import');
 }
@@ -63,7 +63,7 @@ const settleBatch = (context, { id, operator_id, kind, user_id, accepted_at }) =
 export async function settle(context, staged, deadline) {
   while (Date.now() < deadline) {
     if (!(await settleBatch(context, staged))) return true;
-    await nextTurn();
+    await giveWay();
   }
   return false;
 }
