@@ -40,11 +40,11 @@ test('filters narrow the list, survive a reload and apply to the export', async 
   await page.close();
 });
 
-test('on a phone, a violation is found by plate and voided with a reason', async () => {
+test('on a phone, a violation is found by the start of its plate and voided with a reason', async () => {
   const page = await site.signedInPage('phone', manager, { at: '/app/violations' });
   await rowOf(page, overdue).waitFor();
   await checkScreen(page, 'violations');
-  await field(page, 'Search plate or number').fill('wrong 1');
+  await field(page, 'Search plate or number').fill('wro');
   await gone(rowOf(page, overdue));
   await rowOf(page, mistaken).click();
   await button(page, 'Void').waitFor();
@@ -64,6 +64,7 @@ test('on a phone, a violation is found by plate and voided with a reason', async
 
 test('cash settles the fine and its late fee, and a flag is cleared with a note', async () => {
   const page = await site.signedInPage('desktop', manager, { at: `/app/violations/${overdue.id}` });
+  await see(page, 'Late fee, now owed');
   await button(page, 'Mark paid').click();
   await button(page, 'Record $75.00 received').click();
   await gone(button(page, 'Mark paid'));

@@ -16,6 +16,9 @@ test('a violation is exported, opened and voided', async () => {
   const { screen, press, type } = await renderApp(manager);
   await press('Violations', 'tab');
   await press('Export CSV');
+  // A browser shows text that stands outside a Text, where a phone reports an error.
+  const holdsBareText = (node) => node.type === 'View' && node.children.some((child) => typeof child === 'string');
+  expect(screen.UNSAFE_root.findAll(holdsBareText).length).toBe(0);
   await eventually(() => phone.shared[0].text.includes(number));
 
   await press(/WRONG1/);

@@ -1,10 +1,9 @@
-import { formatDateTime } from '@lotwarden/rules/time.js';
 import { BLOCK_LIST_IMPORT } from '../../components/office/imports/importable';
 import BlockDialog from '../../components/office/lists/BlockDialog';
 import PeriodChip from '../../components/office/lists/PeriodChip';
 import PlateListScreen from '../../components/office/lists/PlateListScreen';
 import Text from '../../components/Text';
-import { useTimeZone } from '../../hooks/useTimeZone';
+import { useFormat } from '../../hooks/useFormat';
 import { useBlockEntriesInfiniteQuery, useRemoveBlockEntryMutation } from '../../store/office/lists';
 import { vehicleName } from '../../utils/vehicleName';
 
@@ -20,10 +19,10 @@ const standing = (entry) => <PeriodChip until={entry.expires_at} />;
 
 export default function BlockList({ route }) {
   const q = route.params?.q;
-  const zone = useTimeZone();
+  const format = useFormat();
   const entries = useBlockEntriesInfiniteQuery({ q });
   const [removeEntry] = useRemoveBlockEntryMutation();
-  const until = (entry) => entry.expires_at && formatDateTime(entry.expires_at, zone);
+  const until = (entry) => entry.expires_at && format.dateTime(entry.expires_at);
 
   return (
     <PlateListScreen

@@ -1,4 +1,3 @@
-import { formatDateTime } from '@lotwarden/rules/time.js';
 import { useState } from 'react';
 import DeletableList from '../../components/office/lists/DeletableList';
 import EventDialog from '../../components/office/lists/EventDialog';
@@ -6,6 +5,7 @@ import PeriodChip from '../../components/office/lists/PeriodChip';
 import { zoneName } from '../../components/office/options';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { useEventsInfiniteQuery, useRemoveEventMutation } from '../../store/office/lists';
 import { useAllLotsQuery } from '../../store/office/lots';
@@ -13,13 +13,14 @@ import { useAllLotsQuery } from '../../store/office/lots';
 const standing = (event) => <PeriodChip from={event.starts_at} until={event.ends_at} />;
 
 export default function Events({ navigation }) {
+  const format = useFormat();
   const zone = useTimeZone();
   const events = useEventsInfiniteQuery({});
   const { data: lots } = useAllLotsQuery();
   const [removeEvent] = useRemoveEventMutation();
   const [adding, setAdding] = useState(false);
-  const starts = (event) => formatDateTime(event.starts_at, zone);
-  const ends = (event) => formatDateTime(event.ends_at, zone);
+  const starts = (event) => format.dateTime(event.starts_at);
+  const ends = (event) => format.dateTime(event.ends_at);
   const noLots = lots?.length === 0;
 
   return (

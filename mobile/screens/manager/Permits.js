@@ -1,10 +1,9 @@
-import { formatDate } from '@lotwarden/rules/time.js';
 import { PERMITS_IMPORT } from '../../components/office/imports/importable';
 import PeriodChip from '../../components/office/lists/PeriodChip';
 import PermitDialog from '../../components/office/lists/PermitDialog';
 import PlateListScreen from '../../components/office/lists/PlateListScreen';
 import { describeZone } from '../../components/office/lists/zones';
-import { useTimeZone } from '../../hooks/useTimeZone';
+import { useFormat } from '../../hooks/useFormat';
 import { usePermitsInfiniteQuery, useRemovePermitMutation } from '../../store/office/lists';
 import { useAllLotsQuery } from '../../store/office/lots';
 import { vehicleName } from '../../utils/vehicleName';
@@ -19,14 +18,14 @@ const standing = (permit) => <PeriodChip from={permit.valid_from} until={permit.
 
 export default function Permits({ route }) {
   const q = route.params?.q;
-  const timeZone = useTimeZone();
+  const format = useFormat();
   const permits = usePermitsInfiniteQuery({ q });
   const { data: lots } = useAllLotsQuery();
   const [removePermit] = useRemovePermitMutation();
   const placeOf = ({ zone }) => (zone && !lots ? `Zone ${zone}` : describeZone(zone, lots));
-  const firstDay = (permit) => formatDate(permit.valid_from, timeZone);
+  const firstDay = (permit) => format.date(permit.valid_from);
   // A permit that ends at midnight was last good on the day before.
-  const lastDay = ({ valid_until }) => (valid_until ? formatDate(Date.parse(valid_until) - 1, timeZone) : 'No end');
+  const lastDay = ({ valid_until }) => (valid_until ? format.date(Date.parse(valid_until) - 1) : 'No end');
 
   return (
     <PlateListScreen

@@ -1,5 +1,4 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
-import { formatDateTime } from '@lotwarden/rules/time.js';
 import { useWindowDimensions } from 'react-native';
 import Banner from '../../components/Banner';
 import DataList from '../../components/DataList';
@@ -9,6 +8,7 @@ import Standing from '../../components/office/violations/Standing';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { exportViolations, useViolationListInfiniteQuery } from '../../store/office/violations';
 import { vehicleName } from '../../utils/vehicleName';
@@ -32,12 +32,13 @@ const standing = (violation) => <Standing violation={violation} />;
 
 export default function Violations({ navigation, route }) {
   const filters = route.params ?? {};
+  const format = useFormat();
   const zone = useTimeZone();
   const roomy = useWindowDimensions().width >= ROOMY_WINDOW;
   const query = queryOf(filters, zone);
   const violations = useViolationListInfiniteQuery(query);
   const exporting = useAction(() => exportViolations(query));
-  const issued = (violation) => formatDateTime(violation.issued_at, zone);
+  const issued = (violation) => format.dateTime(violation.issued_at);
 
   return (
     <Screen layout="fill" action={{ icon: 'download-outline', label: 'Export CSV', onPress: () => exporting.run() }}>

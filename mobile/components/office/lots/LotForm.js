@@ -78,7 +78,7 @@ export default function LotForm({ lot, neighbours, types }) {
           )}
         />
       </Card>
-      <LeaveGuard dirty={isDirty && !saved} />
+      <LeaveGuard dirty={isDirty && !saved} saving={form.submitting} />
     </Screen>
   );
 }

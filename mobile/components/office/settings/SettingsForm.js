@@ -87,7 +87,7 @@ export default function SettingsForm({ operator }) {
           onClose={() => setUnconfirmed(null)}
         />
       ) : null}
-      <LeaveGuard dirty={isDirty} />
+      <LeaveGuard dirty={isDirty} saving={form.submitting} />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
-import { formatDateTime } from '@lotwarden/rules/time.js';
-import { useTimeZone } from '../../../hooks/useTimeZone';
+import { useFormat } from '../../../hooks/useFormat';
 import Card from '../../Card';
 import ListRow from '../../ListRow';
 import Section from '../../Section';
@@ -12,7 +11,7 @@ const FINDINGS = { active: 'valid', expired: 'expired', none: 'none found', unav
 
 /** What partners said about the plate when the violation was issued. */
 export default function PartnerEvidence({ violation: { evidence = [] } }) {
-  const zone = useTimeZone();
+  const format = useFormat();
   if (evidence.length === 0) return null;
   return (
     <Section title="Partner evidence">
@@ -24,8 +23,8 @@ export default function PartnerEvidence({ violation: { evidence = [] } }) {
             tone={status === 'active' ? 'paid' : 'neutral'}
             title={`${KINDS[kind].name}: ${FINDINGS[status]}`}
             subtitle={[
-              valid_until && `Until ${formatDateTime(valid_until, zone)}`,
-              `Checked ${formatDateTime(checked_at, zone)}`,
+              valid_until && `Until ${format.dateTime(valid_until)}`,
+              `Checked ${format.dateTime(checked_at)}`,
               source && `Source: ${source === 'local' ? 'your own records and feed' : source}`,
             ]
               .filter(Boolean)

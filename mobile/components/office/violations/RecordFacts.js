@@ -1,7 +1,6 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
-import { formatDateTime } from '@lotwarden/rules/time.js';
 import { View } from 'react-native';
-import { useTimeZone } from '../../../hooks/useTimeZone';
+import { useFormat } from '../../../hooks/useFormat';
 import Card from '../../Card';
 import DetailRow from '../../DetailRow';
 import Text from '../../Text';
@@ -15,8 +14,8 @@ const passage = (label, words) =>
   ) : null;
 
 export default function RecordFacts({ violation }) {
-  const zone = useTimeZone();
-  const when = (instant) => instant && formatDateTime(instant, zone);
+  const format = useFormat();
+  const when = (instant) => instant && format.dateTime(instant);
   const { color, make, fine_cents, late_fee_cents } = violation;
   return (
     <Card>

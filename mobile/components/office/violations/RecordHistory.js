@@ -1,5 +1,4 @@
-import { formatDateTime } from '@lotwarden/rules/time.js';
-import { useTimeZone } from '../../../hooks/useTimeZone';
+import { useFormat } from '../../../hooks/useFormat';
 import Card from '../../Card';
 import ListRow from '../../ListRow';
 import Section from '../../Section';
@@ -12,7 +11,7 @@ function titleOf({ action, actor_name }) {
 
 /** Who changed what and when. */
 export default function RecordHistory({ history = [] }) {
-  const zone = useTimeZone();
+  const format = useFormat();
   if (history.length === 0) return null;
   return (
     <Section title="History">
@@ -21,7 +20,7 @@ export default function RecordHistory({ history = [] }) {
           <ListRow
             key={index}
             title={titleOf(change)}
-            subtitle={[change.note, formatDateTime(change.at, zone)].filter(Boolean).join('\n')}
+            subtitle={[change.note, format.dateTime(change.at)].filter(Boolean).join('\n')}
           />
         ))}
       </Card>

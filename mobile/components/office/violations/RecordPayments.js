@@ -1,12 +1,11 @@
 import { formatMoney } from '@lotwarden/rules/money.js';
-import { formatDateTime } from '@lotwarden/rules/time.js';
-import { useTimeZone } from '../../../hooks/useTimeZone';
+import { useFormat } from '../../../hooks/useFormat';
 import Card from '../../Card';
 import ListRow from '../../ListRow';
 import Section from '../../Section';
 
 export default function RecordPayments({ payments }) {
-  const zone = useTimeZone();
+  const format = useFormat();
   if (payments.length === 0) return null;
   return (
     <Section title="Payments">
@@ -16,7 +15,7 @@ export default function RecordPayments({ payments }) {
             key={id}
             icon={`${method}-outline`}
             title={method === 'cash' ? 'Cash' : 'Card'}
-            subtitle={[formatDateTime(paid_at, zone), method === 'card' && provider_ref].filter(Boolean).join('\n')}
+            subtitle={[format.dateTime(paid_at), method === 'card' && provider_ref].filter(Boolean).join('\n')}
             trailing={formatMoney(amount_cents)}
           />
         ))}
