@@ -2,7 +2,9 @@ import { execFile } from 'node:child_process';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
+import { heavyWork } from '../heavyWork.js';
 import { invalid, notFound, tooLarge } from './errors.js';
 import { toJpeg } from './jpeg.js';
 
@@ -15,22 +17,19 @@ sharp.cache(false);
 
 const notAnImage = () => invalid('That file is not a complete JPEG, PNG, WebP or HEIC image.');
 
-let lastHeic = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 /**
  * sharp's own builds cannot decode the HEVC in an iPhone's HEIC files. The decoder that can takes seconds and hundreds
  * of megabytes, so it runs outside the server, on one file at a time.
  */
-function convertHeic(buffer, maxSide) {
-  const jpeg = lastHeic.then(async () => {
+const convertHeic = (buffer, maxSide) =>
+  oneAtATime(async () => {
     const running = promisify(execFile)(process.execPath, [HEIC_PROGRAM, maxSide], { ...HEIC_LIMITS, encoding: null });
     // A program that ends early breaks the pipe, and its exit already reports that.
     running.child.stdin.on('error', () => {}).end(buffer);
     return (await running).stdout;
   });
-  lastHeic = jpeg.catch(() => {});
-  return jpeg;
-}
 
 /** An upload, checked by its content, as an upright JPEG with no EXIF data. */
 export async function cleanImage(buffer, maxSide = 2560) {
@@ -43,7 +42,9 @@ export async function cleanImage(buffer, maxSide = 2560) {
   if (facts.width * facts.height > MAX_MEGAPIXELS * 1e6)
     throw tooLarge(`An image can have at most ${MAX_MEGAPIXELS} megapixels.`);
   const jpeg =
-    facts.compression === 'hevc' ? convertHeic(buffer, maxSide) : toJpeg(sharp(buffer, { failOn: 'error' }), maxSide);
+    facts.compression === 'hevc'
+      ? convertHeic(buffer, maxSide)
+      : heavyWork(toJpeg, sharp(buffer, { failOn: 'error' }), maxSide);
   return jpeg.catch((error) => {
     // A program that was ended, or never began, says nothing about the file, so the sender should try again.
     throw error.signal || error.syscall ? error : notAnImage();

@@ -1,11 +1,12 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import { heavyWork } from '../../heavyWork.js';
 
 const COST = 2 ** 15;
 const KEY_BYTES = 32;
 
 const derive = (password, salt, N) =>
-  promisify(scrypt)(password.normalize('NFKC'), salt, KEY_BYTES, { N, maxmem: 256 * N * 8 });
+  heavyWork(promisify(scrypt), password.normalize('NFKC'), salt, KEY_BYTES, { N, maxmem: 256 * N * 8 });
 
 export async function hashPassword(password) {
   const salt = randomBytes(16).toString('hex');
