@@ -50,3 +50,15 @@ test("moves and ends are pushed to the operator's managers and nobody else", asy
   await eventually(() => assert.equal(newest(manager).ended_at, at(10)));
   assert.equal(newest(outsiders.flat()), undefined);
 });
+
+test('a shift that ends the moment after the first manager connects is pushed as ended', async (t) => {
+  const own = await newOperator(server);
+  const seen = await listen(t, own.manager);
+  const { ended_at } = await own.officer.post(`/shifts/${own.shift.id}/end`);
+  await eventually(() =>
+    assert.deepEqual(
+      seen.map((item) => item.ended_at),
+      [ended_at],
+    ),
+  );
+});

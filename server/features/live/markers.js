@@ -51,11 +51,11 @@ export async function liveMarkers(scope) {
 }
 
 /**
- * Gives a function that returns the markers that changed since its last call, ended shifts included. It reads the
- * database rather than listening for events, so it sees every server's writes, and only once they are committed.
+ * Gives a function that returns the markers that changed since its last call, or since now, ended shifts included.
+ * It reads the database and not events, so it sees every server's writes, and only once they are committed.
  */
-export function followMarkers(scope) {
-  let seen = new Map();
+export async function followMarkers(scope) {
+  let seen = await openRevisions(scope);
   return async () => {
     const open = await openRevisions(scope);
     const changed = [...new Set([...seen.keys(), ...open.keys()])].filter((id) => seen.get(id) !== open.get(id));
