@@ -11,7 +11,7 @@ import { selectUnsentPings } from './pingQueue';
 import { selectShift } from './selectors';
 
 /** The server's route of one of the officer's shifts. That of a recent shift is kept for use offline. */
-const fetchOwnRoute = (id) => (_dispatch, getState) => {
+export const fetchOwnRoute = (id) => (_dispatch, getState) => {
   const fetchRoute = () => request(`/shifts/${encodeURIComponent(id)}/route`);
   return selectShift(getState(), id) ? keepFetchedRoute(id, fetchRoute) : fetchRoute();
 };
