@@ -4,6 +4,7 @@ import { invalid, notFound, tooLarge } from './errors.js';
 import { signedIn } from './guard.js';
 import { limitRate } from './rates.js';
 import { sendJson } from './respond.js';
+import { withUploads } from './uploads.js';
 
 class Reply {
   constructor(status, value) {
@@ -39,6 +40,11 @@ export function handlerOf(context, definition) {
     return who.identify ? who.identify(context, req) : signedIn(context, req, who);
   }
 
+  function handle(input) {
+    if (body && !raw) input.body = validate(body, input.body);
+    return handler(input);
+  }
+
   return async (req, res) => {
     const input = { context, req, res, params: req.params, scope: await identify(req) };
     for (const name of idParams) {
@@ -46,10 +52,11 @@ export function handlerOf(context, definition) {
       if (!input.params[name]) throw notFound();
     }
     if (query) input.query = validate(query, req.query);
-    if (body || raw || images) Object.assign(input, await readBody(definition, req, res));
-    if (body && !raw) input.body = validate(body, input.body);
+    if ((body || raw) && !images) input.body = await readBody(raw, req, res);
 
-    const result = await handler(input);
+    const result = await (images
+      ? withUploads(images, req, res, (form) => handle({ ...input, ...form }))
+      : handle(input));
     if (result instanceof Reply) sendJson(res, result.status, result.value);
     else if (result !== undefined && result !== res) sendJson(res, 200, result);
     else if (!res.headersSent) res.status(204).end();

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { cleanImage } from '../http/images.js';
+import { folderFor } from './support/process.js';
 
 // 128 by 64 pixels with EXIF data, red on the left and blue on the right. Made with libheif's heif-enc.
-const HEIC = fs.readFileSync(new URL('support/redAndBlue.heic', import.meta.url));
+const HEIC = fileURLToPath(new URL('support/redAndBlue.heic', import.meta.url));
 
 test('a HEIC photo becomes a JPEG with the same picture and no EXIF data', async () => {
   const jpeg = sharp(await cleanImage(HEIC));
@@ -23,6 +26,8 @@ test('a HEIC photo becomes a JPEG with the same picture and no EXIF data', async
 });
 
 test('a HEIC photo cut short is refused, and holds up no other', async () => {
-  const [cut, whole] = await Promise.allSettled([HEIC.subarray(0, -300), HEIC].map((file) => cleanImage(file)));
+  const part = path.join(folderFor('images'), 'part');
+  fs.writeFileSync(part, fs.readFileSync(HEIC).subarray(0, -300));
+  const [cut, whole] = await Promise.allSettled([part, HEIC].map((file) => cleanImage(file)));
   assert.deepEqual([cut.reason?.status, whole.status], [400, 'fulfilled']);
 });

@@ -4,9 +4,9 @@ import { MAX_PHOTOS } from '#rules/schemas/violations.js';
 import { toInstant } from '#rules/time.js';
 import { prepared } from '../../db/prepared.js';
 import { nextRevision } from '../../db/revisions.js';
-import { digestOf } from '../../db/secrets.js';
 import { ApiError, forbidden, refused } from '../../http/errors.js';
 import { cleanImage } from '../../http/images.js';
+import { digestOfUpload } from '../../http/uploads.js';
 
 export const presentPhoto = ({ id, violation_id, taken_at }) => ({ id, violation_id, taken_at, url: `/photos/${id}` });
 
@@ -33,11 +33,11 @@ async function keepPhoto(scope, photo) {
 }
 
 /** The file is stored before the row that names it, so a crash between them loses nothing. */
-export async function addPhoto(scope, violationId, upload = Buffer.alloc(0), takenAt) {
+export async function addPhoto(scope, violationId, upload, takenAt) {
   const violation = await scope.find('violations', violationId, 'violation');
   if (violation.officer_id !== scope.user.id && !hasRole(scope.user, 'manager'))
     throw forbidden('Only its officer or a manager can add a photo.');
-  const sha256 = digestOf(upload);
+  const sha256 = upload && (await digestOfUpload(upload));
   const repeat = await repeatOf(scope, violationId, sha256);
   if (repeat) return repeat;
 

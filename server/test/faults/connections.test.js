@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import fs from 'node:fs';
 import http from 'node:http';
 import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { createFiles } from '../../adapters/files/index.js';
 import { eventually, form, image } from '../support/index.js';
-import { healthOf, startServerProcess } from './support/serverProcess.js';
+import { folderFor, healthOf, startServerProcess } from './support/serverProcess.js';
 import { operatorAtWork } from './support/work.js';
 
 /** Sends half of a photo, once the server has taken up the request. */
@@ -32,7 +33,7 @@ async function beginUpload(url, token, photo) {
 }
 
 async function ticketOnNewServer(t) {
-  const server = await startServerProcess(t);
+  const server = await startServerProcess(t, { TMPDIR: folderFor('uploads') });
   const { admin, token, draft } = await operatorAtWork(server);
   const { id } = await admin.post('/violations', draft());
   const photoIds = async () => (await admin.get(`/violations/${id}`)).photos.map((photo) => photo.id);
@@ -50,6 +51,19 @@ test('an upload cut short leaves nothing behind, and can be sent again', async (
 
   const { id } = await admin.post(path, form({ photo }));
   assert.deepEqual(await photoIds(), [id]);
+  await eventually(() => assert.deepEqual(fs.readdirSync(server.env.TMPDIR), []), 5000);
+});
+
+test('a sender that leaves before its photo is read leaves no file', async (t) => {
+  const { server, admin, token, path } = await ticketOnNewServer(t);
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'multipart/form-data; boundary=x' };
+  for (let attempt = 0; attempt < 20; attempt += 1) {
+    const request = http.request(server.url + path, { method: 'POST', headers }).on('error', () => {});
+    await new Promise((resolve) => request.write('--x\r\n', resolve));
+    request.destroy();
+  }
+  await admin.post(path, form({ photo: await image() }), 201);
+  await eventually(() => assert.deepEqual(fs.readdirSync(server.env.TMPDIR), []), 5000);
 });
 
 test('a stop signal lets a request in progress finish, then ends the process cleanly', async (t) => {
