@@ -1,4 +1,5 @@
 import { notFound } from '../http/errors.js';
+import { throughIndex } from './engines.js';
 import { prepared } from './prepared.js';
 
 const finders = {};
@@ -18,8 +19,9 @@ class Scope {
     return this.context.now();
   }
 
-  selectFrom(table) {
-    return this.db.selectFrom(table).where(`${table.split(' as ').at(-1)}.operator_id`, '=', this.operatorId);
+  selectFrom(table, index) {
+    const source = index ? throughIndex(this.db, table, index) : table;
+    return this.db.selectFrom(source).where(`${table.split(' as ').at(-1)}.operator_id`, '=', this.operatorId);
   }
 
   updateTable(table) {

@@ -7,6 +7,17 @@ import { matchesOf, numberIs } from './search.js';
 
 const EQUALITIES = ['plate', 'state', 'status', 'lot_id', 'officer_id', 'shift_id'];
 
+/** The filters that leave few rows, narrowest first, each with the index to read when it is the narrowest given. */
+const NARROW_FILTERS = Object.entries({
+  plate: 'violations_operator_id_plate_state_issued_at',
+  shift_id: 'violations_operator_id_shift_id_issued_at_id',
+  q: 'violations_id',
+  flag: 'violations_operator_id_needs_review_issued_at_id',
+  officer_id: 'violations_operator_id_officer_id_issued_at_id',
+});
+
+const indexFor = (filters) => (filters.number ? undefined : NARROW_FILTERS.find(([name]) => filters[name])?.[1]);
+
 /** An officer may list one vehicle's history, or a shift of their own. */
 export async function checkFilters(scope, { plate, state, lot_id, officer_id, shift_id }) {
   const isManager = hasRole(scope.user, 'manager');
@@ -18,9 +29,10 @@ export async function checkFilters(scope, { plate, state, lot_id, officer_id, sh
 }
 
 /** A page of the violations that match, newest first. `columns` narrows what is read of each. */
-export async function listViolations(scope, { number, q, flag, from, to, ...filters }, columns) {
+export async function listViolations(scope, filters, columns) {
+  const { number, q, flag, from, to } = filters;
   const matches = q && (await matchesOf(scope, q));
-  const query = namedViolations(scope, columns).where((where) =>
+  const query = namedViolations(scope, columns, indexFor(filters)).where((where) =>
     where.and(
       [
         ...EQUALITIES.filter((name) => filters[name]).map((name) => where(name, '=', filters[name])),

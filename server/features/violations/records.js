@@ -17,7 +17,8 @@ const NAMES = [
   nameIn('users', 'full_name', 'officer_id').as('officer_name'),
 ];
 
-export const namedViolations = (scope, columns = SHOWN) => scope.selectFrom('violations').select([columns, ...NAMES]);
+export const namedViolations = (scope, columns = SHOWN, index) =>
+  scope.selectFrom('violations', index).select([columns, ...NAMES]);
 
 /** Adds to the row itself: copying each would be a third of a list's cost. */
 export function addAmounts(violation, now) {
