@@ -120,6 +120,24 @@ test('acceptance check 10: the replay’s line and pins match the pings and issu
   await page.waitForURL(new RegExp(violations[0].id));
 });
 
+test('on a small phone, a manager ends a shift that its officer forgot', async () => {
+  const { manager, lot, addUser } = await seedOperator(site);
+  const officer = await addUser('officer', 'Test Officer With A Very Long Double-Barrelled Name');
+  const shift = await openShift(officer, lot);
+  await sendPings(officer, shift, pingAt(0, 0));
+  const page = await site.signedInPage('small', manager, { at: `/app/officers/${officer.id}` });
+  await button(page, 'End this shift').focus();
+  assert.equal(await page.locator(':focus', { hasText: 'End this shift' }).count(), 0, 'focus is in the folded card');
+  await button(page, 'Show the figures and log').click();
+  await button(page, 'End this shift').click();
+  await see(page, 'End this shift?');
+  await checkScreen(page, 'end-shift-question');
+  await button(page, 'End shift').click();
+  await button(page, 'End this shift').waitFor({ state: 'detached' });
+  await eventually(async () => (await manager.get('/live')).items.length === 0);
+  await checkScreen(page, 'end-shift-done');
+});
+
 test('on a small phone, violations at one spot share a pin that lists them, and a record leads back', async () => {
   const { manager, officer, lot, type } = await seedOperator(site);
   const shift = await openShift(officer, lot);

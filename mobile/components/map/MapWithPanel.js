@@ -70,7 +70,7 @@ export default function MapWithPanel({ name, open, onOpenChange, renderMap, chil
           {summary}
           {!open && controls}
         </View>
-        <View style={styles.list}>
+        <View inert={!open && closed === pinned} style={styles.list}>
           {open && filters}
           {children}
         </View>
