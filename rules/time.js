@@ -1,5 +1,3 @@
-import { TZDate } from '@date-fns/tz';
-
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
@@ -46,10 +44,24 @@ export function dayOf(instant, timeZone) {
   return `${year}-${month}-${day}`;
 }
 
+/** Reads YYYY-MM-DDTHH:mm, or a bare date, as if it were UTC. Hermes on Android may write midnight's hour as 24. */
+function readClock(text) {
+  const [year, month, day, hour = 0, minute = 0] = text.split(/[-T:]/).map(Number);
+  return Date.UTC(year, month - 1, day, hour % 24, minute);
+}
+
+// Not through @date-fns/tz, which on a phone needs Intl polyfills and a time-zone database of their own.
+const offsetAt = (ms, timeZone) => readClock(`${dayOf(ms, timeZone)}T${formatTime(ms, timeZone)}`) - ms;
+
+/** Of a time that clocks show twice, the first. One that they skip moves forward with them. */
+function whenClocksShow(clock, timeZone) {
+  const [before, after] = [clock - DAY, clock + DAY].map((near) => clock - offsetAt(near, timeZone));
+  return [before, after].find((ms) => ms + offsetAt(ms, timeZone) === clock) ?? before;
+}
+
 /** The instant at which clocks in a zone show YYYY-MM-DDTHH:mm. A bare date is the `start` or the `end` of that day. */
 export function instantOfWallClock(text, timeZone, edge = 'start') {
-  const [year, month, day, ...time] = text.split(/[-T:.]/).map(Number);
-  if (time.length === 0 && edge === 'end')
-    return toInstant(new TZDate(year, month - 1, day + 1, timeZone).getTime() - 1);
-  return toInstant(new TZDate(year, month - 1, day, ...time, timeZone).getTime());
+  const clock = readClock(text);
+  const isEndOfDay = edge === 'end' && !text.includes('T');
+  return toInstant(isEndOfDay ? whenClocksShow(clock + DAY, timeZone) - 1 : whenClocksShow(clock, timeZone));
 }
