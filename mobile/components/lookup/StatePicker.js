@@ -1,6 +1,7 @@
 import { STATE_CODES, STATE_NAMES } from '@lotwarden/rules/states.js';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { selectRecentStates } from '../../store/lookups/selectors';
 import { colors, radii, sizes, space } from '../../theme';
 import FieldFrame from '../form/FieldFrame';
@@ -10,8 +11,8 @@ import Text from '../Text';
 const optionOf = (code) => ({ value: code, label: `${STATE_NAMES[code]} (${code})`, short: code });
 
 /** Recent states are one tap, and leave the keyboard up. The picker beside them has them all, recent ones first. */
-export default function StatePicker({ value, onChange, error }) {
-  const recent = useSelector(selectRecentStates);
+function StatePicker({ value, onChange, error }) {
+  const recent = useSelector(selectRecentStates, shallowEqual);
   const options = [...new Set([...recent, ...STATE_CODES])].map(optionOf);
   const pills = value && !recent.includes(value) ? [...recent.slice(0, 2), value] : recent;
   return (
@@ -48,6 +49,9 @@ export default function StatePicker({ value, onChange, error }) {
     </FieldFrame>
   );
 }
+
+// Its seventy options would otherwise be drawn again several times in each lookup.
+export default memo(StatePicker);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + 2 },

@@ -1,4 +1,4 @@
-import { formatDate } from '@lotwarden/rules/time.js';
+import { dayOf, instantOfWallClock } from '@lotwarden/rules/time.js';
 import { useSelector } from 'react-redux';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { selectLookupsOfShift } from '../../store/lookups/selectors';
@@ -14,9 +14,9 @@ export default function TodayCounters({ shift, now }) {
   const { currentData: onServer = [] } = useShiftViolationsQuery(shift.id);
   const tickets = [...new Map([...onServer, ...own].map((ticket) => [ticket.client_uuid, ticket])).values()];
   const lookups = useSelector((state) => selectLookupsOfShift(state, shift.id));
-  const today = formatDate(now, zone);
+  const midnight = instantOfWallClock(dayOf(now, zone), zone);
   const figures = [
-    ['Issued today', tickets.filter(({ issued_at }) => formatDate(issued_at, zone) === today)],
+    ['Issued today', tickets.filter(({ issued_at }) => issued_at >= midnight)],
     ['This shift', tickets.filter(({ shift_id }) => shift_id === shift.id)],
     ['Lookups', lookups],
   ];
