@@ -14,7 +14,7 @@ export const UNAVAILABLE = { status: 'unavailable' };
 export const askPhone = (vehicle) => async (dispatch, getState) => {
   const { index, cache } = await dispatch(openPlates());
   const now = serverNow();
-  const { answer: cached, ...remembered } = cache.find(vehicle, now);
+  const { answer: cached, ...remembered } = await cache.find(vehicle, now);
   const found = index.find(vehicle.plate);
   return { answer: answerFromIndex(vehicle, { ...found, cached, events: selectEvents(getState()) }, now), remembered };
 };

@@ -14,8 +14,7 @@ async function open(operatorId) {
   // What cannot be removed is only wasted room: it is never read under another operator's id.
   await removeOtherCacheFiles(operatorId).catch(() => {});
   const files = openCacheFiles(operatorId);
-  const [index, cache] = await Promise.all([PlateIndex.open(files), PlateCache.open(files, serverNow())]);
-  return { index, cache, inSyncTurn: createTurns() };
+  return { index: await PlateIndex.open(files), cache: new PlateCache(files), inSyncTurn: createTurns() };
 }
 
 /** Resolves to the `index` and `cache` of the signed-in user's operator. */

@@ -1,40 +1,58 @@
-import { PlateTable } from './plateTable';
+// Imports carry their extensions because bench/browser/busyPhone.js runs this file in Node.
+import { createTurns } from '../../utils/createTurns.js';
+import { shardOf } from './plateTable.js';
 
 const KEPT_MS = 30 * 24 * 3_600_000;
 
 const isKept = (entry, now) => now - Date.parse(entry.saved_at) <= KEPT_MS;
 
-/** What the server and the partners last said about the plates looked up on this phone, for 30 days. */
+export const fileOfAnswers = (plate) => `results-${shardOf(plate)}.json`;
+
+/**
+ * What the server and the partners last said about the plates looked up on this phone, for 30 days. A month of it is
+ * larger than the index, so each file is read only when one of its plates is looked up.
+ */
 export class PlateCache {
-  #table;
+  #opened = new Map();
+  #inTurn = createTurns();
+  #files;
 
-  constructor(table) {
-    this.#table = table;
-  }
-
-  static async open(files, now) {
-    const table = await PlateTable.open(files, 'results');
-    for (const [plate, entries] of table.entries()) {
-      const kept = entries.filter((entry) => isKept(entry, now));
-      if (kept.length < entries.length) table.set(plate, kept);
-    }
-    await table.save();
-    return new PlateCache(table);
+  constructor(files) {
+    this.#files = files;
   }
 
   /** By topic: `answer` and each kind of partner check. A payment counts per lot, so the lot is part of the key. */
-  find({ plate, state, lot_id }, now) {
-    const entries = this.#table
-      .get(plate)
-      .filter((entry) => entry.state === state && entry.lot_id === lot_id && isKept(entry, now));
+  async find({ plate, state, lot_id }, now) {
+    const plates = await this.#open(fileOfAnswers(plate), now);
+    const entries = (plates.get(plate) ?? []).filter(
+      (entry) => entry.state === state && entry.lot_id === lot_id && isKept(entry, now),
+    );
     return Object.fromEntries(entries.map(({ topic, value }) => [topic, value]));
   }
 
-  remember({ plate, state, lot_id }, topic, value, now) {
-    const others = this.#table
-      .get(plate)
-      .filter((entry) => entry.state !== state || entry.lot_id !== lot_id || entry.topic !== topic);
-    this.#table.set(plate, [...others, { state, lot_id, topic, value, saved_at: new Date(now).toISOString() }]);
-    return this.#table.save();
+  /** Never rejects: on a full disk the answer stays in memory. */
+  async remember({ plate, state, lot_id }, topic, value, now) {
+    const name = fileOfAnswers(plate);
+    const plates = await this.#open(name, now);
+    const others = (plates.get(plate) ?? []).filter(
+      (entry) => entry.state !== state || entry.lot_id !== lot_id || entry.topic !== topic,
+    );
+    plates.set(plate, [...others, { state, lot_id, topic, value, saved_at: new Date(now).toISOString() }]);
+    await this.#inTurn(() => this.#files.write(name, JSON.stringify([...plates]))).catch(() => {});
+  }
+
+  #open(name, now) {
+    if (!this.#opened.has(name)) this.#opened.set(name, this.#read(name, now));
+    return this.#opened.get(name);
+  }
+
+  /** These answers are only hints, so a damaged file starts afresh. */
+  async #read(name, now) {
+    try {
+      const plates = JSON.parse((await this.#files.read(name)) ?? '[]');
+      return new Map(plates.filter(([, entries]) => entries.some((entry) => isKept(entry, now))));
+    } catch {
+      return new Map();
+    }
   }
 }

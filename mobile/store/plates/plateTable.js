@@ -1,7 +1,7 @@
 const VERSION = 1;
 const SHARD_COUNT = 64;
 
-function shardOf(plate) {
+export function shardOf(plate) {
   let hash = 0;
   for (let i = 0; i < plate.length; i += 1) hash = (hash * 31 + plate.charCodeAt(i)) % 1_000_003;
   return hash % SHARD_COUNT;
