@@ -39,6 +39,16 @@ test('a marker shows the newest position and its age, until the shift ends', asy
   assert.equal(await markerOf(shift), undefined);
 });
 
+test("managers of two operators who ask at once each get their own operator's markers", async () => {
+  const operators = await Promise.all([newOperator(server), newOperator(server)]);
+  const askers = Array.from({ length: 20 }, (_, index) => operators[index % 2]);
+  const replies = await Promise.all(askers.map(({ manager }) => manager.get('/live')));
+  assert.deepEqual(
+    replies.map(({ items }) => items.map((item) => item.shift_id)),
+    askers.map(({ shift }) => [shift.id]),
+  );
+});
+
 test("moves and ends are pushed to the operator's managers and nobody else", async (t) => {
   const listeners = [op.manager, op.officer, (await newOperator(server)).admin, {}];
   const [manager, ...outsiders] = await Promise.all(listeners.map((user) => listen(t, user)));
