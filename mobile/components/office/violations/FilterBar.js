@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { space } from '../../../theme';
 import Button from '../../Button';
 import Dialog from '../../Dialog';
 import ChoiceField from '../../form/ChoiceField';
@@ -9,6 +10,7 @@ import Toolbar from '../Toolbar';
 import FilterFields from './FilterFields';
 import { FIELD_FILTERS, isFiltered, NO_FILTERS } from './filters';
 
+const FIELD_WIDTH = 170;
 const NEEDS_REVIEW = [{ value: 'any', label: 'Needs review' }];
 
 /** On a phone the fields are behind a button, which counts those that are set. */
@@ -44,7 +46,7 @@ export default function FilterBar({ filters, onChange }) {
       </Toolbar>
       {isWide ? (
         <Toolbar style={styles.fields}>
-          <FilterFields filters={filters} onChange={onChange} fieldStyle={styles.field} />
+          <FilterFields filters={filters} onChange={onChange} fieldStyle={styles.field} periodStyle={styles.period} />
         </Toolbar>
       ) : (
         <Dialog visible={open} title="Filters" onClose={() => setOpen(false)}>
@@ -58,5 +60,6 @@ export default function FilterBar({ filters, onChange }) {
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
-  field: { flexGrow: 1, flexBasis: 170 },
+  field: { flexGrow: 1, flexBasis: FIELD_WIDTH },
+  period: { flexDirection: 'row', gap: space.sm, flexGrow: 2, flexBasis: 2 * FIELD_WIDTH + space.sm },
 });

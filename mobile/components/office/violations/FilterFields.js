@@ -1,6 +1,8 @@
 import { STATUSES } from '@lotwarden/rules/statuses.js';
+import { StyleSheet, View } from 'react-native';
 import { useAllLotsQuery } from '../../../store/office/lots';
 import { useTeamQuery } from '../../../store/office/team';
+import { space } from '../../../theme';
 import { STATUS_LOOKS } from '../../../utils/statusLooks';
 import DateTimeField from '../../form/DateTimeField';
 import SelectField from '../../form/SelectField';
@@ -14,7 +16,7 @@ const STATUS_OPTIONS = STATUSES.map((value) => ({
 
 const orAny = (label, options) => [{ value: '', label }, ...options];
 
-export default function FilterFields({ filters, onChange, fieldStyle }) {
+export default function FilterFields({ filters, onChange, fieldStyle, periodStyle }) {
   const { data: lots } = useAllLotsQuery();
   const { data: team } = useTeamQuery();
   const bind = (name) => ({
@@ -31,13 +33,19 @@ export default function FilterFields({ filters, onChange, fieldStyle }) {
         options={orAny('Any officer', optionsOf(team, 'full_name'))}
         {...bind('officer_id')}
       />
-      <DateTimeField label="From" mode="date" {...bind('from')} />
-      <DateTimeField
-        label="To"
-        mode="date"
-        error={isBackwards(filters) ? 'It is before From.' : null}
-        {...bind('to')}
-      />
+      <View style={[styles.period, periodStyle]}>
+        <DateTimeField label="From" mode="date" {...bind('from')} />
+        <DateTimeField
+          label="To"
+          mode="date"
+          error={isBackwards(filters) ? 'It is before From.' : null}
+          {...bind('to')}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  period: { gap: space.lg },
+});
