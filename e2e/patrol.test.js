@@ -53,8 +53,10 @@ test('from an empty database to a ticket, its alert, and the officer on the Live
   await checkScreen(officer, 'accept-invite');
   await button(officer, 'Save and sign in').click();
   await startShift(officer);
-  await officer.getByRole('combobox').selectOption('CA');
   await lookUp(officer, 'abc 123');
+  await see(officer, 'Choose the state.');
+  await officer.getByRole('combobox').selectOption('CA');
+  await button(officer, 'Look up').click();
   await button(officer, /^Issue violation/).click();
   await addPhoto(officer);
   await button(officer, 'Save ticket').click();

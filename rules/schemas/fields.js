@@ -61,6 +61,7 @@ export const plate = string()
   .refine(isValidPlate, PLATE_RULE);
 
 export const state = string()
+  .min(1, { error: 'Choose the state.', abort: true })
   .max(100, { error: 'Use a two-letter state code, such as CA.', abort: true })
   .overwrite((value) => stateCode(value) ?? '')
   .refine(Boolean, 'Use a two-letter state code, such as CA.');

@@ -21,7 +21,7 @@ export default function NoLots() {
   const isManager = hasRole(useSelector(selectUser), 'manager');
   const action =
     loaded && isManager
-      ? { title: 'Open Lots & Rules', onPress: () => navigation.navigate('Lots') }
+      ? { title: 'Open Lots & rules', onPress: () => navigation.navigate('Lots') }
       : { title: 'Check again', onPress: () => dispatch(refreshReference()) };
   return <EmptyState icon="business-outline" {...wordsFor({ loaded, offline, isManager })} action={action} />;
 }

@@ -11,7 +11,7 @@ function obstacleTo({ shift, vehicle, types }) {
   if (!shift) return { title: 'No shift is open', message: 'Start a shift to issue a violation.' };
   if (!vehicle) return { title: 'No vehicle chosen', message: 'Look up a plate first.' };
   if (types.length > 0) return null;
-  return { title: 'No violation types', message: `Ask a manager to add one for ${shift.lot_name} under Lots & Rules.` };
+  return { title: 'No violation types', message: `Ask a manager to add one for ${shift.lot_name} under Lots & rules.` };
 }
 
 export default function IssueViolation({ navigation, route: { params = {} } }) {

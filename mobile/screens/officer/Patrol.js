@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import EventNotice from '../../components/lookup/EventNotice';
@@ -29,7 +29,12 @@ export default function Patrol({ navigation }) {
       <TodayCounters shift={shift} now={now} />
       <RefusalNotice />
       <EventNotice lotId={shift.lot_id} now={now} />
-      <PlateSearch />
+      <View style={styles.search}>
+        <PlateSearch />
+        <Text variant="caption" style={styles.readiness}>
+          {asOf ? `Ready for offline lookups, updated ${ago(asOf, now)}` : 'Not yet ready for offline lookups'}
+        </Text>
+      </View>
       <Button
         title="Vehicle without a plate"
         variant="text"
@@ -38,13 +43,12 @@ export default function Patrol({ navigation }) {
         onPress={() => navigation.navigate('IssueViolation', { no_plate: true })}
       />
       <RecentLookups now={now} />
-      <Text variant="caption">
-        {asOf ? `Ready for offline lookups, updated ${ago(asOf, now)}` : 'Not yet ready for offline lookups'}
-      </Text>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  search: { gap: space.sm },
+  readiness: { textAlign: 'center' },
   noPlate: { marginVertical: -space.sm },
 });
