@@ -36,6 +36,16 @@ test('a lookup reads one file, and plates past their 30 days leave it when it is
   expect(stored[FILE]).not.toContain('OLD');
 });
 
+test('once the files are read ahead, a lookup reads none', async () => {
+  const stored = {};
+  await cacheOver(stored).cache.remember(CAR, 'permit', PERMIT, NOW);
+  const { cache, files } = cacheOver(stored);
+  await cache.readAhead(NOW);
+  files.read.mockClear();
+  expect(await cache.find(CAR, NOW)).toEqual({ permit: PERMIT });
+  expect(files.read).not.toHaveBeenCalled();
+});
+
 test('a file of release 1.0.0 opens, and a damaged one starts afresh', async () => {
   const entry = { state: 'CA', lot_id: 'north', topic: 'permit', value: PERMIT, saved_at: '2027-03-01T11:00:00.000Z' };
   const text = JSON.stringify([['KEEP77', [entry]]]);

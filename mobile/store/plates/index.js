@@ -14,7 +14,10 @@ async function open(operatorId) {
   // What cannot be removed is only wasted room: it is never read under another operator's id.
   await removeOtherCacheFiles(operatorId).catch(() => {});
   const files = openCacheFiles(operatorId);
-  return { index: await PlateIndex.open(files), cache: new PlateCache(files), inSyncTurn: createTurns() };
+  const index = await PlateIndex.open(files);
+  const cache = new PlateCache(files);
+  cache.readAhead(serverNow());
+  return { index, cache, inSyncTurn: createTurns() };
 }
 
 /** Resolves to the `index` and `cache` of the signed-in user's operator. */

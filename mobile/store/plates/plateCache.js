@@ -1,16 +1,17 @@
 // Imports carry their extensions because bench/browser/busyPhone.js runs this file in Node.
 import { createTurns } from '../../utils/createTurns.js';
-import { shardOf } from './plateTable.js';
+import { SHARD_COUNT, shardOf } from './plateTable.js';
 
 const KEPT_MS = 30 * 24 * 3_600_000;
 
 const isKept = (entry, now) => now - Date.parse(entry.saved_at) <= KEPT_MS;
 
-export const fileOfAnswers = (plate) => `results-${shardOf(plate)}.json`;
+const fileOfShard = (number) => `results-${number}.json`;
+export const fileOfAnswers = (plate) => fileOfShard(shardOf(plate));
 
 /**
  * What the server and the partners last said about the plates looked up on this phone, for 30 days. A month of it is
- * larger than the index, so each file is read only when one of its plates is looked up.
+ * larger than the index, so a lookup waits for no file but its own.
  */
 export class PlateCache {
   #opened = new Map();
@@ -19,6 +20,11 @@ export class PlateCache {
 
   constructor(files) {
     this.#files = files;
+  }
+
+  /** A file at a time, so that later lookups wait for none. */
+  async readAhead(now) {
+    for (let number = 0; number < SHARD_COUNT; number += 1) await this.#open(fileOfShard(number), now);
   }
 
   /** By topic: `answer` and each kind of partner check. A payment counts per lot, so the lot is part of the key. */

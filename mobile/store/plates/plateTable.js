@@ -1,5 +1,5 @@
 const VERSION = 1;
-const SHARD_COUNT = 64;
+export const SHARD_COUNT = 64;
 
 export function shardOf(plate) {
   let hash = 0;
