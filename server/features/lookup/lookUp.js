@@ -18,11 +18,13 @@ export async function lookUp(scope, { plate, state, lot_id = null }) {
   const now = scope.now();
   const rows = await scope.run(rowsOfLookup, { plate, state, lot_id, at: toInstant(now) });
   const rowsOf = (part) => rows.filter((row) => row.part === part);
-  const [{ label: lotName, starts_at: last_cited_at }] = rowsOf('facts');
+  const [{ label: lotName, starts_at: newestSettled }] = rowsOf('facts');
   if (lot_id && lotName === null) throw notFound('lot');
 
   const owed = rowsOf('owed');
   const own = owed.filter((violation) => violation.state === state);
+  const citedAt = [newestSettled, ...own.map(({ starts_at }) => starts_at)].filter(Boolean);
+  const last_cited_at = citedAt.sort().at(-1) ?? null;
   const since = now - DUPLICATE_WINDOW;
   const isRecent = last_cited_at && Date.parse(last_cited_at) >= since;
   return {
