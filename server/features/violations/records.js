@@ -17,8 +17,11 @@ const NAMES = [
   nameIn('users', 'full_name', 'officer_id').as('officer_name'),
 ];
 
+// Rows come with room for their amounts. A field added later would give every row a hidden class of its own.
+const AMOUNTS = sql.raw('null as amount_due_cents, null as late_fee_due_cents');
+
 export const namedViolations = (scope, columns = SHOWN, index) =>
-  scope.selectFrom('violations', index).select([columns, ...NAMES]);
+  scope.selectFrom('violations', index).select([columns, ...NAMES, AMOUNTS]);
 
 /** Adds to the row itself: copying each would be a third of a list's cost. */
 export function addAmounts(violation, now) {
