@@ -8,6 +8,10 @@ import multer from 'multer';
 import { MAX_IMAGE_BYTES } from '#rules/schemas/disputes.js';
 import { readBody } from './bodies.js';
 import { invalid, tooLarge } from './errors.js';
+import { createTurnstile } from './turnstile.js';
+
+// Bodies that are read all at once fill memory faster than it is freed. This pace is above that of converting photos.
+const awaitTurn = createTurnstile({ gapMs: 25, maxWaiting: 1000 });
 
 async function readForm({ field, max }, dest, req, res) {
   // multer would wait forever for a sender that has already left.
@@ -31,6 +35,7 @@ async function readForm({ field, max }, dest, req, res) {
 export async function withUploads(images, req, res, use) {
   // A form with no file may also come as JSON.
   if (!req.is('multipart')) return use({ body: await readBody(null, req, res), images: [] });
+  await awaitTurn();
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'lotwarden-upload-'));
   try {
     return await use(await readForm(images, folder, req, res));
