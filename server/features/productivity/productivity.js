@@ -55,5 +55,5 @@ export async function* shiftsOfReport(scope, filter) {
 export async function productivityReport(scope, filter, timezone) {
   const report = startReport(timezone);
   for await (const shift of shiftsOfReport(scope, filter)) report.add(shift);
-  return { from: filter.from, to: filter.to, timezone, ...report.finish() };
+  return { from: filter.from, to: filter.to, timezone, ...(await report.finish()) };
 }

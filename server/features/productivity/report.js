@@ -1,8 +1,10 @@
 import { tzOffset } from '@date-fns/tz';
 import { figuresOf, noTallies, TALLIES } from '#rules/tracking/figures.js';
 import { HOURLY_TALLIES } from '#rules/tracking/hours.js';
+import { inTurns } from '../../turns.js';
 
 const QUARTER_HOUR_MS = 15 * 60_000;
+const ROWS_A_TURN = 100;
 const { compare } = new Intl.Collator('en', { numeric: true });
 
 /** Reads a zone's wall clock as a UTC date. Asking for an offset is slow, and none changes within a quarter hour. */
@@ -25,9 +27,13 @@ function addTo(groups, key, tallies) {
 const rowOf = ({ shifts, tallies } = { shifts: 0, tallies: noTallies() }) => ({ shifts, ...figuresOf(tallies) });
 
 /** Rows are in order of name and never of ticket count: some places forbid quotas. */
-function namedRows(groups, idField, nameField, names) {
-  const rows = [...groups].map(([id, group]) => ({ [idField]: id, [nameField]: names.get(id), ...rowOf(group) }));
-  return rows.sort((a, b) => compare(a[nameField], b[nameField]) || compare(a[idField], b[idField]));
+async function namedRows(groups, idField, nameField, names) {
+  const ids = [...groups.keys()].sort((a, b) => compare(names.get(a), names.get(b)) || compare(a, b));
+  const rows = [];
+  for await (const some of inTurns(ids, ROWS_A_TURN)) {
+    rows.push(...some.map((id) => ({ [idField]: id, [nameField]: names.get(id), ...rowOf(groups.get(id)) })));
+  }
+  return rows;
 }
 
 /** Adds up shifts' stored figures one at a time, so that a report of any length fits in memory. */
@@ -51,10 +57,10 @@ export function startReport(timezone) {
         for (const name of HOURLY_TALLIES) hour[name] += part[name];
       }
     },
-    finish: () => ({
+    finish: async () => ({
       totals: rowOf(all.get('all')),
-      items: namedRows(officers, 'officer_id', 'full_name', names),
-      lots: namedRows(lots, 'lot_id', 'name', names),
+      items: await namedRows(officers, 'officer_id', 'full_name', names),
+      lots: await namedRows(lots, 'lot_id', 'name', names),
       days: [...days.keys()].sort().map((date) => ({ date, ...rowOf(days.get(date)) })),
       hours,
     }),
