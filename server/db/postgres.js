@@ -8,6 +8,10 @@ const types = { getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getType
 
 const encode = (value) => (Array.isArray(value) ? JSON.stringify(value) : value);
 
+// With pg's own promise, every result stays in memory until a full collection. With a callback it is freed at once.
+const send = (client, query) =>
+  new Promise((resolve, reject) => client.query(query, (error, result) => (error ? reject(error) : resolve(result))));
+
 // A lost connection fails the query that is using it, and the pool opens another.
 const ignoreLostConnection = () => {};
 
@@ -39,7 +43,7 @@ export function openPostgres(connectionString) {
       async query(text, values) {
         const name = statementNames.get(text);
         client ??= await (name ? poolForPrepared : pool).connect();
-        return client.query({ name, text, values: values.map(encode) });
+        return send(client, { name, text, values: values.map(encode) });
       },
       release: (isBroken) => client?.release(isBroken),
     };
