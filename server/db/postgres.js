@@ -1,3 +1,4 @@
+import { promisify } from 'node:util';
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { statementNames } from './prepared.js';
@@ -8,9 +9,8 @@ const types = { getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getType
 
 const encode = (value) => (Array.isArray(value) ? JSON.stringify(value) : value);
 
-// With pg's own promise, every result stays in memory until a full collection. With a callback it is freed at once.
-const send = (client, query) =>
-  new Promise((resolve, reject) => client.query(query, (error, result) => (error ? reject(error) : resolve(result))));
+// Through pg's own promise, every result would stay in memory until a full garbage collection.
+const send = promisify((client, query, done) => client.query(query, done));
 
 // A lost connection fails the query that is using it, and the pool opens another.
 const ignoreLostConnection = () => {};
